@@ -1,0 +1,50 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day, `YYYY-MM-DD`. Days compare correctly as text. */
+export type Day = string;
+
+export function dayOf(instant: Date | number): Day {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** The instant at which the device's clock shows `time` (`HH:mm`) on that day. */
+export function localTime(day: Day, time = '00:00'): Date {
+  return parseISO(`${day}T${time}`);
+}
+
+export function daysAfter(day: Day, days: number): Day {
+  return dayOf(addDays(localTime(day), days));
+}
+
+export function monthsAfter(day: Day, months: number): Day {
+  return dayOf(addMonths(localTime(day), months));
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return differenceInCalendarDays(localTime(to), localTime(from));
+}
+
+export function firstOfMonth(day: Day): Day {
+  return `${day.slice(0, 7)}-01`;
+}
+
+export interface Distance {
+  unit: 'day' | 'month' | 'year';
+  /** Whole units, rounded towards zero; negative in the past. */
+  count: number;
+}
+
+/** How far off a day is, in the unit that a person would say it in. */
+export function distanceTo(day: Day, today: Day): Distance {
+  const days = daysBetween(today, day);
+  if (Math.abs(days) <= 62) return { unit: 'day', count: days };
+  const months = differenceInMonths(localTime(day, '12:00'), localTime(today, '12:00'));
+  return Math.abs(months) < 24
+    ? { unit: 'month', count: months }
+    : { unit: 'year', count: Math.trunc(months / 12) };
+}

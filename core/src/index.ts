@@ -1,0 +1,4 @@
+export * from './calendar';
+export * from './quantity';
+export * from './records';
+export * from './wire';
