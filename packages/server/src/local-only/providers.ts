@@ -1,0 +1,13 @@
+import { HttpError } from '../errors';
+import type { IdentityProviders } from '../identity/providers';
+
+const LOCAL_TOKEN = /^local:([^\p{C}]{1,200})$/u;
+
+/** Believes any `local:<name>` token. */
+export const localProviders: IdentityProviders = {
+  async identify(provider, { token }) {
+    const subject = LOCAL_TOKEN.exec(token)?.[1];
+    if (!subject) throw new HttpError(401, 'This server accepts only local:<name> tokens');
+    return { provider, subject };
+  },
+};

@@ -1,0 +1,17 @@
+import { credentialsSchema, PROVIDERS } from '@expiry/core';
+import type { FastifyInstance } from 'fastify';
+
+import { parseInput } from '../errors';
+import type { Services } from '../services';
+import { openSession } from '../store/accounts';
+
+const SIGN_IN_BODY_BYTES = 16 * 1024;
+
+export async function signInRoutes(app: FastifyInstance, { database, providers }: Services) {
+  for (const provider of PROVIDERS) {
+    app.post(`/auth/${provider}`, { bodyLimit: SIGN_IN_BODY_BYTES }, async request => {
+      const credentials = parseInput(credentialsSchema, request.body);
+      return openSession(database, await providers.identify(provider, credentials, request.log));
+    });
+  }
+}

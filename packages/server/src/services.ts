@@ -1,0 +1,7 @@
+import type { Database } from './database/schema';
+import type { IdentityProviders } from './identity/providers';
+
+export interface Services {
+  database: Database;
+  providers: IdentityProviders;
+}
