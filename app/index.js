@@ -1,0 +1,10 @@
+// Hermes has neither crypto.getRandomValues nor Intl.PluralRules, and later imports need both.
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+
+AppRegistry.registerComponent(appName, () => App);

@@ -1,0 +1,79 @@
+import { dayOf, localTime } from '@expiry/core';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import type { PickerProps } from './types';
+
+// No country changed its clocks on this day, so every time of day exists on it.
+const DAY_FOR_TIMES = '2021-01-13';
+
+interface SystemPickerProps extends Omit<PickerProps, 'value' | 'onChange'> {
+  mode: 'date' | 'time';
+  value: Date;
+  onPick: (picked: Date) => void;
+}
+
+/** Opens once: the library's component would reopen on every render with new callbacks. */
+function AndroidDialog({ mode, value, onPick, onClose }: SystemPickerProps) {
+  const finish = useEffectEvent((picked?: Date) => {
+    if (picked) onPick(picked);
+    onClose();
+  });
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      onValueChange: (_event, picked) => finish(picked),
+      onDismiss: () => finish(),
+      onError: () => finish(),
+    }),
+  );
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(console.warn);
+  }, [mode]);
+  return null;
+}
+
+function IosInlinePicker({ mode, value, locale, label, onPick }: SystemPickerProps) {
+  return (
+    <DateTimePicker
+      style={styles.inline}
+      mode={mode}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      value={value}
+      locale={locale}
+      accessibilityLabel={label}
+      onValueChange={(_event, picked) => onPick(picked)}
+    />
+  );
+}
+
+const SystemPicker = Platform.OS === 'android' ? AndroidDialog : IosInlinePicker;
+
+export function DayPicker({ value, onChange, ...shared }: PickerProps) {
+  return (
+    <SystemPicker
+      {...shared}
+      mode="date"
+      // Noon stays on its day even where Hermes and the system disagree about summer time.
+      value={localTime(value, '12:00')}
+      onPick={picked => onChange(dayOf(picked))}
+    />
+  );
+}
+
+export function TimePicker({ value, onChange, ...shared }: PickerProps) {
+  const twoDigits = (part: number) => String(part).padStart(2, '0');
+  return (
+    <SystemPicker
+      {...shared}
+      mode="time"
+      value={localTime(DAY_FOR_TIMES, value)}
+      onPick={picked => onChange([picked.getHours(), picked.getMinutes()].map(twoDigits).join(':'))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ inline: { alignSelf: 'center' } });

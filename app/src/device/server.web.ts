@@ -1,0 +1,3 @@
+export function serverUrl(): string | null {
+  return window.location.origin;
+}

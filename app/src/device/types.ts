@@ -1,0 +1,73 @@
+import type { Credentials, Provider } from '@expiry/core';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface SignInProvider {
+  provider: Provider;
+  /** Resolves to null when the user cancels. */
+  signIn(): Promise<Credentials | null>;
+}
+
+export interface ReminderSummary {
+  title: string;
+  body: string;
+  /** What Android's notification settings call these reminders. */
+  channelName: string;
+}
+
+export type ReminderPermission = 'granted' | 'denied' | 'undecided';
+
+export interface ReminderScheduler {
+  /** Skips a time that has already passed. */
+  schedule(time: Date, summary: ReminderSummary): Promise<void>;
+  /** Cancels what is still to come; a delivered reminder stays. */
+  cancelAll(): Promise<void>;
+  permissionState(): Promise<ReminderPermission>;
+  requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
+  onOpened(listener: () => void): () => void;
+}
+
+export type CameraAccess = 'asking' | 'granted' | 'denied' | 'absent';
+
+export interface ScannedCode {
+  value: string;
+  type: 'ean-13' | 'ean-8' | 'upc-a' | 'upc-e' | 'qr';
+}
+
+export interface BarcodeCameraProps {
+  active: boolean;
+  /** Called for every frame that holds a code. */
+  onScan: (code: ScannedCode) => void;
+  onError: () => void;
+}
+
+export type PhotoSource = 'camera' | 'gallery';
+export type PhotoSize = 'full' | 'thumbnail';
+
+export type PickedPhoto =
+  | { status: 'picked'; photoId: string }
+  | { status: 'cancelled' | 'denied' | 'unavailable' | 'unreadable' };
+
+export interface PhotoFiles {
+  list(): Promise<string[]>;
+  remove(photoId: string): Promise<void>;
+  /** What `FormData.append` takes as the file, or null when the file is missing. */
+  uploadPart(photoId: string): Promise<unknown>;
+  /** Keeps a downloaded photo and its thumbnail, or nothing at all. */
+  store(photoId: string, jpeg: ArrayBuffer): Promise<void>;
+}
+
+export interface PickerProps {
+  /** `YYYY-MM-DD` for a day, `HH:mm` for a time. */
+  value: string;
+  locale: string;
+  label: string;
+  onChange: (value: string) => void;
+  onClose: () => void;
+}
+
+export interface KeyboardSafeAreaProps {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
