@@ -34,6 +34,7 @@ export function splitDate(numericText: string, locale: string): DatePart[] | nul
   if (/\p{No}/u.test(numericText)) return null;
   const text = foldForSearch(numericText.replace(/(^|[^lL])'(\d\d)(?!\d)/, '$1 20$2'))
     .replace(CLOCK_TIME, '')
+    .replace('末日', '末')
     .replace(REIWA_YEAR, (_, year: string) => ` ${YEAR_BEFORE_REIWA + Number(year)}`);
   if (/\d:\d/.test(text)) return null;
 

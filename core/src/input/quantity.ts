@@ -26,7 +26,7 @@ const DECIMAL_FORMS = [
 /** Reads a typed amount. Zero is a valid reading. */
 export function readQuantity(text: string, locale: string): QuantityReading {
   if (text.length > LONGEST_TEXT) return NOT_A_NUMBER;
-  const plain = asNumericText(text.replace(FRACTION_SIGNS, sign => ` ${sign.normalize('NFKD')}`));
+  const plain = asNumericText(text.replace(FRACTION_SIGNS, sign => ` ${sign.normalize('NFKD')} `));
   if (plain === '') return { ok: false, problem: 'empty' };
 
   const reading = readUnsigned(plain.replace(/^[+-] ?/, ''), locale);
