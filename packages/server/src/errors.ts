@@ -22,3 +22,9 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
   if (!result.success) throw new HttpError(400, describeIssue(result.error));
   return result.data;
 }
+
+export function reasonOf(error: unknown): string {
+  // Node reports a host with several addresses as an aggregate that has no message of its own.
+  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
+  return error instanceof Error ? error.message : String(error);
+}

@@ -6,6 +6,7 @@ import Fastify, {
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
+  LogController,
 } from 'fastify';
 
 import type { Database } from './database/schema';
@@ -24,7 +25,7 @@ export interface RunningServer {
 interface HttpOptions {
   database: Database;
   logLevel: string;
-  trustProxy?: string;
+  trustProxy?: string[];
 }
 
 /** Leaves out a driver's other fields, which can quote the row that failed. */
@@ -50,7 +51,7 @@ function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyR
 export function createHttpServer({ database, logLevel, trustProxy }: HttpOptions): FastifyInstance {
   const app = Fastify({
     logger: { level: logLevel, serializers: { err: loggableError } },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     bodyLimit: WIRE_LIMITS.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -1,0 +1,65 @@
+import { createHash } from 'node:crypto';
+
+import type { Credentials, Provider } from '@expiry/core';
+import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+
+import { HttpError } from '../errors';
+
+export const APPLE_ISSUER = 'https://appleid.apple.com';
+
+interface TokenRules {
+  issuer: string[];
+  /** What the token holds for the nonce that the app reports. */
+  nonceClaim(nonce: string): string;
+}
+
+const RULES: Record<Provider, TokenRules> = {
+  apple: {
+    issuer: [APPLE_ISSUER],
+    nonceClaim: nonce => createHash('sha256').update(nonce).digest('hex'),
+  },
+  google: {
+    issuer: ['https://accounts.google.com', 'accounts.google.com'],
+    nonceClaim: nonce => nonce,
+  },
+};
+
+const refusal = (reason: string) => new HttpError(401, `The identity token was refused: ${reason}`);
+
+/** Tells an outage at the provider, which is worth retrying, from a bad token. */
+function remoteKeys(url: string): JWTVerifyGetKey {
+  const keys = createRemoteJWKSet(new URL(url));
+  return (header, token) =>
+    keys(header, token).catch(cause => {
+      if (cause instanceof errors.JWKSNoMatchingKey) throw cause;
+      throw new HttpError(503, "The sign-in provider's keys cannot be fetched", { cause });
+    });
+}
+
+/** The returned function gives the user's id at the provider, or throws an `HttpError`. */
+export function createTokenCheck(provider: Provider, keysUrl: string, clientIds: string[]) {
+  const { issuer, nonceClaim } = RULES[provider];
+  const keys = remoteKeys(keysUrl);
+  const keyById: JWTVerifyGetKey = (header, token) => {
+    if (typeof header.kid !== 'string') throw refusal('it names no key');
+    return keys(header, token);
+  };
+
+  return async ({ token, nonce }: Credentials): Promise<string> => {
+    if (clientIds.length === 0) {
+      throw new HttpError(401, `Sign-in with ${provider} is not set up on this server`);
+    }
+    const { payload } = await jwtVerify(token, keyById, {
+      algorithms: ['RS256'],
+      issuer,
+      audience: clientIds,
+      requiredClaims: ['exp'],
+      clockTolerance: '30s',
+    }).catch(error => {
+      throw error instanceof errors.JOSEError ? refusal(error.message) : error;
+    });
+    if (payload.nonce !== (nonce ? nonceClaim(nonce) : undefined)) throw refusal('wrong nonce');
+    if (typeof payload.sub !== 'string' || !payload.sub) throw refusal('it names no user');
+    return payload.sub;
+  };
+}

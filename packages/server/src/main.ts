@@ -1,0 +1,3 @@
+import { runUntilSignal, startServer } from './index';
+
+await runUntilSignal('The server', () => startServer(process.env));
