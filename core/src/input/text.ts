@@ -3,7 +3,8 @@
 const INVISIBLE =
   /(?!\s)[\p{Cc}\p{Cs}]|[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;
 // Joiners shape emoji and Indic letters, but do nothing after a space, Latin or Cyrillic.
-const IDLE_JOINERS = /(^|[\s!-\u052f])[\u200c\u200d]+/g;
+const MARKS_ON_UNJOINED_LETTER = /(?:^|(?!\p{M})[\s!-\u052f])(?:\p{M}|\u200c|\u200d)+/gu;
+const JOINERS = /\u200c|\u200d/g;
 const APOSTROPHES = /[`´ʹʻʼ‘’‛′＇｀]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 // Ukrainian й and ї are letters of their own, so their marks are captured and put back.
@@ -29,7 +30,11 @@ const collapseSpaces = (text: string) => text.replace(/\s+/g, ' ').trim();
 
 /** One line of text as it should be stored. */
 export function tidyText(text: string): string {
-  return collapseSpaces(text.replace(INVISIBLE, '').replace(IDLE_JOINERS, '$1')).normalize('NFC');
+  const visible = text
+    .replace(INVISIBLE, '')
+    .normalize('NFD')
+    .replace(MARKS_ON_UNJOINED_LETTER, marked => marked.replace(JOINERS, ''));
+  return collapseSpaces(visible).normalize('NFC');
 }
 
 /**
