@@ -1,0 +1,158 @@
+import type { Day } from './calendar';
+import { readBarcode, readDate, readQuantity, sameNameKey, tidyText } from './input';
+import type { Place } from './places';
+import { SOON_DAYS_RANGE } from './preferences';
+import { ONE, type Thousandths } from './quantity';
+import { type Batch, DEFAULT_UNIT, fitsIn, type Item, TEXT_LIMITS } from './records';
+
+/** Why a field cannot be saved. The screens put it into words. */
+export type Problem =
+  | {
+      code:
+        | 'required'
+        | 'notANumber'
+        | 'negative'
+        | 'notPositive'
+        | 'tooPrecise'
+        | 'tooLarge'
+        | 'unreadable'
+        | 'impossible'
+        | 'needsYear'
+        | 'outOfRange'
+        | 'badBarcode'
+        | 'nameTaken'
+        | 'soonDaysRange';
+    }
+  | { code: 'tooLong'; limit: number }
+  | { code: 'ambiguousQuantity'; readings: [Thousandths, Thousandths] }
+  | { code: 'ambiguousDate'; readings: [Day, Day] };
+
+export type Checked<T> = { ok: true; value: T } | { ok: false; problem: Problem };
+
+export interface CheckedForm<Fields> {
+  /** Null while any field has a problem. */
+  fields: Fields | null;
+  problems: Partial<Record<keyof Fields, Problem>>;
+}
+
+const accept = <T>(value: T): Checked<T> => ({ ok: true, value });
+const refuse = (problem: Problem): Checked<never> => ({ ok: false, problem });
+
+function checkForm<Fields>(checks: { [K in keyof Fields]: Checked<Fields[K]> }) {
+  const fields = {} as Fields;
+  const problems: CheckedForm<Fields>['problems'] = {};
+  for (const name of Object.keys(checks) as Array<keyof Fields>) {
+    const check = checks[name];
+    if (check.ok) fields[name] = check.value;
+    else problems[name] = check.problem;
+  }
+  return { fields: Object.keys(problems).length === 0 ? fields : null, problems };
+}
+
+function checkLength(text: string, limit: number): Checked<string> {
+  return fitsIn(text, limit) ? accept(text) : refuse({ code: 'tooLong', limit });
+}
+
+function checkName(text: string, limit: number): Checked<string> {
+  const name = tidyText(text);
+  return name === '' ? refuse({ code: 'required' }) : checkLength(name, limit);
+}
+
+/** A quantity that may be zero. */
+export function checkLevel(text: string, locale: string): Checked<Thousandths> {
+  const read = readQuantity(text, locale);
+  if (read.ok) return accept(read.value);
+  if (read.problem === 'ambiguous') {
+    return refuse({ code: 'ambiguousQuantity', readings: read.readings });
+  }
+  return refuse({ code: read.problem === 'empty' ? 'required' : read.problem });
+}
+
+export function checkQuantity(text: string, locale: string): Checked<Thousandths> {
+  const level = checkLevel(text, locale);
+  const tooLow = level.ok ? level.value === 0 : level.problem.code === 'negative';
+  return tooLow ? refuse({ code: 'notPositive' }) : level;
+}
+
+export function checkExpiry(text: string, locale: string, today: Day): Checked<Day | null> {
+  const read = readDate(text, locale, today);
+  if (read.ok) return accept(read.value);
+  return read.problem === 'ambiguous'
+    ? refuse({ code: 'ambiguousDate', readings: read.readings })
+    : refuse({ code: read.problem });
+}
+
+export function checkBarcode(text: string): Checked<string | null> {
+  const read = readBarcode(text);
+  if (read.ok) return accept(read.value);
+  return read.problem === 'tooLong'
+    ? refuse({ code: 'tooLong', limit: TEXT_LIMITS.barcode })
+    : refuse({ code: 'badBarcode' });
+}
+
+export function checkSoonDays(text: string, locale: string): Checked<number> {
+  const read = readQuantity(text, locale);
+  const days = read.ok ? read.value / ONE : NaN;
+  const inRange = days >= SOON_DAYS_RANGE.min && days <= SOON_DAYS_RANGE.max;
+  return inRange && Number.isInteger(days) ? accept(days) : refuse({ code: 'soonDaysRange' });
+}
+
+export function checkPlaceName(text: string, others: readonly Place[]): Checked<string> {
+  const name = checkName(text, TEXT_LIMITS.placeName);
+  const taken = name.ok && others.some(each => sameNameKey(each.name) === sameNameKey(name.value));
+  return taken ? refuse({ code: 'nameTaken' }) : name;
+}
+
+/** The step of a stepper: whole units, and never down to nothing. */
+export function stepQuantity(quantity: Thousandths, direction: 1 | -1): Thousandths {
+  const step = quantity < ONE || (quantity === ONE && direction < 0) ? ONE / 2 : ONE;
+  const stepped = quantity + direction * step;
+  return stepped > 0 ? stepped : quantity;
+}
+
+export type BatchFields = Pick<Batch, 'quantity' | 'expiryDate' | 'dateKind'>;
+export type BatchDraft = Record<'quantity' | 'expiryDate', string> & Pick<Batch, 'dateKind'>;
+
+export function checkBatchDraft(
+  draft: BatchDraft,
+  locale: string,
+  today: Day,
+): CheckedForm<BatchFields> {
+  return checkForm<BatchFields>({
+    quantity: checkQuantity(draft.quantity, locale),
+    expiryDate: checkExpiry(draft.expiryDate, locale, today),
+    dateKind: accept(draft.dateKind),
+  });
+}
+
+export type ItemFields = Omit<Item, 'id' | 'updatedAt' | 'deleted'>;
+export type ItemDraft = Pick<Item, 'photoRemoteId'> &
+  Record<'name' | 'unit' | 'lowStockThreshold' | 'barcode' | 'notes', string> &
+  Record<'categoryId' | 'locationId', string | null>;
+
+/** `localDefaultUnit` is how the app's language writes "pcs". */
+export function checkItemDraft(
+  draft: ItemDraft,
+  locale: string,
+  localDefaultUnit: string,
+): CheckedForm<ItemFields> {
+  const unit = tidyText(draft.unit);
+  const isDefaultUnit = ['', DEFAULT_UNIT, localDefaultUnit].some(
+    name => sameNameKey(name) === sameNameKey(unit),
+  );
+  const chosen = (id: string | null) => (id === null ? refuse({ code: 'required' }) : accept(id));
+  const notes = draft.notes.split('\n').map(tidyText).join('\n').trim();
+  return checkForm<ItemFields>({
+    name: checkName(draft.name, TEXT_LIMITS.itemName),
+    unit: checkLength(isDefaultUnit ? DEFAULT_UNIT : unit, TEXT_LIMITS.unit),
+    categoryId: chosen(draft.categoryId),
+    locationId: chosen(draft.locationId),
+    lowStockThreshold:
+      draft.lowStockThreshold.trim() === ''
+        ? accept(null)
+        : checkLevel(draft.lowStockThreshold, locale),
+    barcode: checkBarcode(draft.barcode),
+    photoRemoteId: accept(draft.photoRemoteId),
+    notes: checkLength(notes, TEXT_LIMITS.notes),
+  });
+}

@@ -1,0 +1,79 @@
+import {
+  type Counts,
+  type Day,
+  FILTERS,
+  type Place,
+  type PlaceKind,
+  type PlaceNaming,
+  type ReminderSource,
+  type SoonWindow,
+} from '@expiry/core';
+
+import type { Sql } from './connection';
+import type { Database } from './database';
+import { PLACE_COLUMN, selectPlaces } from './places';
+import { allOf, dueIn, passing, type Scope, within } from './selection';
+
+export type CountsById = Array<Counts & { id: string }>;
+
+/** The one count behind the chips, group headings, Browse, Alerts and reminders. */
+export function selectCounts(
+  sql: Sql,
+  kind: PlaceKind,
+  window: SoonWindow,
+  scope: Scope | null = null,
+): Promise<CountsById> {
+  const column = PLACE_COLUMN[kind];
+  const expired = allOf(passing('expired', window), within(scope));
+  const soon = allOf(dueIn(window), within(scope));
+  const filed = allOf(within(scope));
+  return sql(
+    `select id, items as "all", low, ifnull(soon, 0) as soon,
+        (select count(*) from listings indexed by by_${kind}
+          where ${column} = filed.id and ${expired.text}) as expired
+      from (select ${column} as id, sum(items) as items, sum(low) as low
+        from tally where ${filed.text} group by 1) as filed
+      left join (select ${column} as id, count(*) as soon
+        from dueDays where ${soon.text} group by 1) using (id)`,
+    [...expired.values, ...filed.values, ...soon.values],
+  );
+}
+
+export function sumCounts(rows: readonly Counts[]): Counts {
+  const sum: Counts = { all: 0, expired: 0, soon: 0, low: 0 };
+  for (const row of rows) for (const filter of FILTERS) sum[filter] += row[filter];
+  return sum;
+}
+
+export async function readCounts(database: Database, window: SoonWindow): Promise<Counts> {
+  return sumCounts(await database.read(sql => selectCounts(sql, 'category', window)));
+}
+
+export type CountedPlace = Place & { counts: Counts };
+
+export function readBrowse(database: Database, window: SoonWindow, naming: PlaceNaming) {
+  return database.read(async (sql): Promise<Record<PlaceKind, CountedPlace[]>> => {
+    const places = await selectPlaces(sql, naming);
+    async function counted(kind: PlaceKind) {
+      const rows = await selectCounts(sql, kind, window);
+      return places[kind].map(place => ({
+        ...place,
+        counts: sumCounts(rows.filter(({ id }) => place.ids.includes(id))),
+      }));
+    }
+    return { category: await counted('category'), location: await counted('location') };
+  });
+}
+
+/** Each question is a short read of its own, so that planning reminders never holds up a tap. */
+export function reminderSource(database: Database): ReminderSource {
+  return {
+    countsIn: window => readCounts(database, window),
+    async nextDueDay(from) {
+      const [next] = await database.read(sql =>
+        sql<{ day: Day }>('select day from dueDays where day >= ? order by day limit 1', [from]),
+      );
+      return next?.day ?? null;
+    },
+  };
+}

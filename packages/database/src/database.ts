@@ -1,0 +1,132 @@
+import { DEFAULT_CATEGORIES, DEFAULT_LOCATIONS, type RecordOf, type Table } from '@expiry/core';
+
+import { type Connection, inTransaction, type Sql } from './connection';
+import { migrate, readFormat } from './migrations';
+import { queueRecords, storeRecords } from './records';
+
+/** Screens refresh after the first two. Only `user` writes have anything to push. */
+export type WriteOrigin = 'user' | 'sync' | 'bookkeeping';
+
+/** What an open transaction can do. */
+export interface Writer {
+  sql: Sql;
+  /** The device's real time. */
+  now: Date;
+  /** A time later than every stamp that this device has made or seen. */
+  stamp(): string;
+  /** Makes later stamps sort after one that came from another device. */
+  witness(stamp: string): void;
+  /** Server time minus device time, in milliseconds. */
+  setClockOffset(offset: number): void;
+  /** Stores records together with their pending changes. */
+  put<T extends Table>(table: T, records: ReadonlyArray<RecordOf<T>>): Promise<void>;
+}
+
+interface StampClock {
+  highestStamp: number;
+  clockOffset: number;
+}
+
+/** One connection, used by one reader or writer at a time, so no read sees half a write. */
+export class Database {
+  /** Goes up with each write that screens can see. */
+  revision = 0;
+  private turn: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<(origin: WriteOrigin) => void>();
+
+  private constructor(
+    private readonly connection: Connection,
+    private readonly now: () => number,
+    private clock: StampClock,
+    /** Whether this call to `open` created the database. */
+    readonly isNew: boolean,
+  ) {}
+
+  static async open(connection: Connection, now = () => Date.now()): Promise<Database> {
+    const { sql } = connection;
+    try {
+      const format = await readFormat(sql);
+      await sql('pragma journal_mode = wal');
+      await sql('pragma synchronous = full');
+      await sql('pragma temp_store = memory');
+      await migrate(sql, format, () => seedDefaults(sql));
+      const [clock] = await sql<StampClock>('select highestStamp, clockOffset from device');
+      if (!clock) throw new Error('The database has lost its device record.');
+      return new Database(connection, now, clock, format === 0);
+    } catch (error) {
+      await connection.close();
+      throw error;
+    }
+  }
+
+  read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    const result = this.turn.then(() => work(this.connection.sql));
+    this.turn = result.catch(() => undefined);
+    return result;
+  }
+
+  /** The one write path: everything that `work` does commits together, or none of it does. */
+  write<T>(work: (writer: Writer) => Promise<T>, origin: WriteOrigin = 'user'): Promise<T> {
+    return this.read(async sql => {
+      const clock = { ...this.clock };
+      const result = await inTransaction(sql, async () => {
+        const outcome = await work(createWriter(sql, new Date(this.now()), clock));
+        const { highestStamp, clockOffset } = clock;
+        if (highestStamp !== this.clock.highestStamp || clockOffset !== this.clock.clockOffset) {
+          await sql('update device set highestStamp = ?, clockOffset = ?', [
+            highestStamp,
+            clockOffset,
+          ]);
+        }
+        return outcome;
+      });
+      this.clock = clock;
+      if (origin !== 'bookkeeping') this.revision++;
+      // A listener that throws must not make a committed write look failed.
+      this.listeners.forEach(listener => void Promise.resolve(origin).then(listener));
+      return result;
+    });
+  }
+
+  /** Calls back after each commit. */
+  subscribe(listener: (origin: WriteOrigin) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.read(() => this.connection.close());
+  }
+}
+
+function createWriter(sql: Sql, now: Date, clock: StampClock): Writer {
+  return {
+    sql,
+    now,
+    stamp() {
+      clock.highestStamp = Math.max(now.getTime() + clock.clockOffset, clock.highestStamp + 1);
+      return new Date(clock.highestStamp).toISOString();
+    },
+    witness(stamp) {
+      clock.highestStamp = Math.max(clock.highestStamp, Date.parse(stamp));
+    },
+    setClockOffset(offset) {
+      clock.clockOffset = Math.round(offset);
+    },
+    put: (table, records) => putRecords(sql, table, records),
+  };
+}
+
+async function putRecords<T extends Table>(
+  sql: Sql,
+  table: T,
+  records: ReadonlyArray<RecordOf<T>>,
+) {
+  await storeRecords(sql, table, records);
+  await queueRecords(sql, table, records);
+}
+
+export async function seedDefaults(sql: Sql): Promise<void> {
+  await putRecords(sql, 'categories', DEFAULT_CATEGORIES);
+  await putRecords(sql, 'locations', DEFAULT_LOCATIONS);
+}

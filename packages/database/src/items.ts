@@ -1,0 +1,65 @@
+import { v7 as newId } from 'uuid';
+
+import { type BatchFields, type Item, type ItemFields, setRemaining } from '@expiry/core';
+
+import type { Database, Writer } from './database';
+import { selectBarcodeOwner } from './lookup';
+import { move, putBatch, requireShelf } from './stock';
+import { type Shelf, storeListings } from './summaries';
+
+export class DuplicateBarcodeError extends Error {
+  constructor(readonly owner: Pick<Item, 'id' | 'name'>) {
+    super(`The barcode belongs to item ${owner.id}`);
+  }
+}
+
+async function putItem(writer: Writer, item: Omit<Item, 'updatedAt'>, before?: Item) {
+  // Two devices may have given one barcode to two items, and that must not block other edits.
+  if (item.barcode !== null && item.barcode !== before?.barcode) {
+    const owner = await selectBarcodeOwner(writer.sql, item.barcode, item.id);
+    if (owner) throw new DuplicateBarcodeError(owner);
+  }
+  if (item.photoRemoteId !== null && item.photoRemoteId !== before?.photoRemoteId) {
+    await writer.sql('insert or ignore into photos (id, uploaded) values (?, 0)', [
+      item.photoRemoteId,
+    ]);
+  }
+  await writer.put('items', [{ ...item, updatedAt: writer.stamp() }]);
+}
+
+/** Creates an item with its first batch, and gives the item's id. */
+export function addItem(database: Database, fields: ItemFields, batch: BatchFields) {
+  return database.write(async writer => {
+    const id = newId();
+    await putItem(writer, { ...fields, id, deleted: false });
+    await putBatch(writer, id, batch);
+    return id;
+  });
+}
+
+function recordOf({ item: { photoLocalUri: _, ...record } }: Shelf): Item {
+  return record;
+}
+
+/** Fields left out keep their value, which sync may have changed while the form was open. */
+export function editItem(database: Database, itemId: string, changes: Partial<ItemFields>) {
+  return database.write(async writer => {
+    const before = recordOf(await requireShelf(writer, itemId));
+    await putItem(writer, { ...before, ...changes, deleted: false }, before);
+    await storeListings(writer.sql, [await requireShelf(writer, itemId)]);
+  });
+}
+
+/** Batches get no tombstone, so stock that another device adds meanwhile is not lost. */
+export function deleteItem(database: Database, itemId: string): Promise<void> {
+  return database.write(async writer => {
+    const shelf = await requireShelf(writer, itemId);
+    const before = recordOf(shelf);
+    await putItem(writer, { ...before, photoRemoteId: null, deleted: true }, before);
+    await move(
+      writer,
+      { ...shelf, item: { ...shelf.item, deleted: true } },
+      shelf.stock.flatMap(batch => setRemaining(batch, 0, 'adjusted')),
+    );
+  });
+}

@@ -1,0 +1,165 @@
+import {
+  ALERT_KINDS,
+  type Counts,
+  type Due,
+  type Filter,
+  type Item,
+  type PlaceKind,
+  type PlaceNaming,
+  type Places,
+  type SoonWindow,
+  type Thousandths,
+} from '@expiry/core';
+
+import type { Sql } from './connection';
+import { type CountsById, selectCounts, sumCounts } from './counts';
+import type { Database } from './database';
+import { PLACE_COLUMN, selectPlaces } from './places';
+import { allOf, type Condition, matching, passing, type Scope, within } from './selection';
+
+/** One row of a list. Every field is a primitive, so rows compare shallowly. */
+export interface Listing extends Pick<Item, 'id' | 'name' | 'unit' | 'categoryId' | 'locationId'> {
+  photoLocalUri: string | null;
+  total: Thousandths;
+  low: 0 | 1;
+  /** Read it with `dueOf`. */
+  due: string;
+}
+
+export function dueOf(listing: Listing): Due[] {
+  return JSON.parse(listing.due) as Due[];
+}
+
+export interface Section {
+  key: string;
+  /** Null in Alerts, and for items whose place has not synced to this device yet. */
+  name: string | null;
+  filter: Filter;
+  count: number;
+}
+
+/** Row positions, counted across all sections. `end` is not included. */
+export interface Range {
+  start: number;
+  end: number;
+}
+
+export interface ListView {
+  window: SoonWindow;
+  naming: PlaceNaming;
+  scope: Scope | null;
+  groupBy: PlaceKind;
+}
+
+/** The part of a list that no chip or search changes. */
+interface Overview {
+  view: ListView;
+  revision: number;
+  places: Places;
+  byPlace: CountsById;
+  counts: Counts;
+}
+
+export interface List {
+  overview: Overview;
+  sections: Section[];
+  range: Range;
+  rows: Listing[];
+}
+
+async function selectOverview(sql: Sql, view: ListView, revision: number): Promise<Overview> {
+  const [places, byPlace] = await Promise.all([
+    selectPlaces(sql, view.naming),
+    selectCounts(sql, view.groupBy, view.window, view.scope),
+  ]);
+  return { view, revision, places, byPlace, counts: sumCounts(byPlace) };
+}
+
+interface Source {
+  section: Section;
+  index: string;
+  where: Condition;
+}
+
+async function selectRange(sql: Sql, sources: Source[], { start, end }: Range) {
+  const reads: Array<Promise<Listing[]>> = [];
+  let first = 0;
+  for (const { section, index, where } of sources) {
+    const offset = Math.max(start - first, 0);
+    const limit = Math.min(end - first, section.count) - offset;
+    first += section.count;
+    if (limit <= 0) continue;
+    reads.push(
+      sql(
+        `select id, name, unit, categoryId, locationId, photoLocalUri, total, low, due
+          from listings indexed by ${index} where ${where.text}
+          order by earliest, folded limit +? offset +?`,
+        [...where.values, limit, offset],
+      ),
+    );
+  }
+  return (await Promise.all(reads)).flat();
+}
+
+async function selectList(sql: Sql, overview: Overview, all: Source[], range: Range) {
+  const sources = all.filter(({ section }) => section.count > 0);
+  const sections = sources.map(({ section }) => section);
+  return { overview, sections, range, rows: await selectRange(sql, sources, range) };
+}
+
+export interface InventoryQuery {
+  view: ListView;
+  filter: Filter;
+  search: string;
+}
+
+/** `previous` saves counting again while its view is the same and nothing has been written. */
+export function readInventory(
+  database: Database,
+  { view, filter, search }: InventoryQuery,
+  range: Range,
+  previous?: List,
+): Promise<List> {
+  return database.read(async sql => {
+    const known = previous?.overview;
+    const overview =
+      known?.view === view && known.revision === database.revision
+        ? known
+        : await selectOverview(sql, view, database.revision);
+
+    const { groupBy: kind } = view;
+    const index = `by_${kind}`;
+    const searched = await matching(sql, search);
+    const where = allOf(passing(filter, view.window), within(view.scope), searched);
+    const found = searched
+      ? await sql<{ id: string; count: number }>(
+          `select ${PLACE_COLUMN[kind]} as id, count(*) as count
+            from listings indexed by ${index} where ${where.text} group by 1`,
+          where.values,
+        )
+      : overview.byPlace.map(counts => ({ id: counts.id, count: counts[filter] }));
+
+    const unplaced = new Map(found.map(({ id, count }) => [id, count]));
+    function sourceOf(key: string, name: string | null, ids: string[]): Source {
+      const count = ids.reduce((sum, id) => sum + (unplaced.get(id) ?? 0), 0);
+      ids.forEach(id => unplaced.delete(id));
+      const section = { key, name, filter, count };
+      return { section, index, where: allOf(within({ kind, ids }), where) };
+    }
+    const sources = overview.places[kind].map(({ id, name, ids }) => sourceOf(id, name, ids));
+    sources.push(sourceOf('unplaced', null, [...unplaced.keys()]));
+    return selectList(sql, overview, sources, range);
+  });
+}
+
+export function readAlerts(database: Database, view: ListView, range: Range): Promise<List> {
+  return database.read(async sql => {
+    const overview = await selectOverview(sql, view, database.revision);
+    const sources = ALERT_KINDS.map(filter => ({
+      section: { key: filter, name: null, filter, count: overview.counts[filter] },
+      index: 'by_earliest',
+      where: allOf(passing(filter, view.window)),
+    }));
+    return selectList(sql, overview, sources, range);
+  });
+}

@@ -1,0 +1,43 @@
+import { type BarcodeType, foldForSearch, type Item, readBarcode } from '@expiry/core';
+
+import { IN_LIST, type Sql } from './connection';
+import type { Database } from './database';
+
+export function barcodeKeys(text: string, type?: BarcodeType): string {
+  const barcode = readBarcode(text, type);
+  return JSON.stringify(barcode.ok ? barcode.keys : []);
+}
+
+/** Where sync has left two items with one barcode, the lowest id answers. */
+export async function selectBarcodeOwner(
+  sql: Sql,
+  text: string,
+  exceptId = '',
+  type?: BarcodeType,
+) {
+  const [owner] = await sql<Pick<Item, 'id' | 'name'>>(
+    `select id, name from listings where slot in (select slot from barcodes where code ${IN_LIST})
+      and id <> ? order by +id limit 1`,
+    [barcodeKeys(text, type), exceptId],
+  );
+  return owner ?? null;
+}
+
+export function findByBarcode(database: Database, text: string, type?: BarcodeType) {
+  return database.read(sql => selectBarcodeOwner(sql, text, '', type));
+}
+
+export type Namesake = Pick<Item, 'id' | 'name' | 'unit' | 'locationId'> & { total: number };
+
+const MOST_NAMESAKES = 3;
+
+/** Items that already have this name, however it is cased or accented. */
+export function findByName(database: Database, name: string): Promise<Namesake[]> {
+  return database.read(sql =>
+    sql<Namesake>(
+      `select id, name, unit, locationId, total from listings indexed by by_earliest
+        where folded = ? limit ${MOST_NAMESAKES}`,
+      [foldForSearch(name)],
+    ),
+  );
+}

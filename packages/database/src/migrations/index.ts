@@ -1,0 +1,29 @@
+import { inTransaction, type Sql } from '../connection';
+import { FIRST_RELEASE } from './1-first-release';
+
+/** A released migration never changes: append a new one. */
+const MIGRATIONS = [FIRST_RELEASE];
+
+export class NewerDatabaseError extends Error {
+  constructor(version: number) {
+    super(`The database has format ${version}, and this app reads up to ${MIGRATIONS.length}.`);
+  }
+}
+
+/** Reads only, so that a database which this app cannot use is left as it is. */
+export async function readFormat(sql: Sql): Promise<number> {
+  const [row] = await sql<{ user_version: number }>('pragma user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
+  return version;
+}
+
+/** All or nothing. `seed` fills a new database. */
+export async function migrate(sql: Sql, from: number, seed: () => Promise<void>): Promise<void> {
+  if (from === MIGRATIONS.length) return;
+  await inTransaction(sql, async () => {
+    for (const statement of MIGRATIONS.slice(from).flat()) await sql(statement);
+    if (from === 0) await seed();
+    await sql(`pragma user_version = ${MIGRATIONS.length}`);
+  });
+}

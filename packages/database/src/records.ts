@@ -1,0 +1,68 @@
+import { payloadSchemas, type RecordOf, type Table, toPayload } from '@expiry/core';
+
+import { type Sql, type SqlValue, upsertRows } from './connection';
+
+const KEYS: Record<Table, string> = {
+  categories: 'id',
+  locations: 'id',
+  items: 'id',
+  batches: 'itemId, id',
+  usageEvents: 'itemId, id',
+};
+
+export function columnsOf<T extends Table>(table: T) {
+  return Object.keys(payloadSchemas[table].shape) as Array<keyof RecordOf<T> & string>;
+}
+
+const upserts = new Map<Table, string>();
+
+function upsertInto(table: Table): string {
+  const statement =
+    upserts.get(table) ??
+    `${upsertRows(table, KEYS[table], columnsOf(table))}
+      where excluded.updatedAt >= ${table}.updatedAt`;
+  upserts.set(table, statement);
+  return statement;
+}
+
+/** Stores each record unless a later version of it is here. On a tie the incoming one wins. */
+export async function storeRecords<T extends Table>(
+  sql: Sql,
+  table: T,
+  records: ReadonlyArray<RecordOf<T>>,
+): Promise<void> {
+  if (records.length === 0) return;
+  const columns = columnsOf(table);
+  const rows = records.map(record => columns.map(column => record[column]));
+  await sql(upsertInto(table), [JSON.stringify(rows)]);
+}
+
+/** Adds a pending change for each record. */
+export async function queueRecords<T extends Table>(
+  sql: Sql,
+  table: T,
+  records: ReadonlyArray<RecordOf<T>>,
+): Promise<void> {
+  if (records.length === 0) return;
+  await sql(
+    `insert into pendingChanges (tableName, recordId, op, payload)
+      select ?, value ->> 'id', iif(value ->> 'deleted', 'delete', 'upsert'), value
+      from json_each(?)`,
+    [table, JSON.stringify(records.map(record => toPayload(table, record)))],
+  );
+}
+
+/** `clause` is what follows the table's name, such as a WHERE. */
+export async function selectRecords<T extends Table>(
+  sql: Sql,
+  table: T,
+  clause: string,
+  values: SqlValue[] = [],
+): Promise<Array<RecordOf<T>>> {
+  const rows = await sql<Record<string, unknown>>(
+    `select ${columnsOf(table).join(', ')} from ${table} ${clause}`,
+    values,
+  );
+  for (const row of rows) if ('deleted' in row) row.deleted = row.deleted === 1;
+  return rows as Array<RecordOf<T>>;
+}

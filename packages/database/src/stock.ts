@@ -1,0 +1,159 @@
+import { v5 as derivedId, v7 as newId } from 'uuid';
+
+import {
+  applyEntry,
+  type BatchFields,
+  dayOf,
+  type Movement,
+  type PastUseByChoice,
+  planUse,
+  type Removal,
+  setRemaining,
+  type Thousandths,
+  type UsageEvent,
+  type UsePlan,
+} from '@expiry/core';
+
+import type { Database, Writer } from './database';
+import { selectRecords } from './records';
+import { replayItems, selectShelf, type Shelf, storeListings, storeRemainders } from './summaries';
+
+/** The item or batch was removed, on this device or another, while it was on screen. */
+export class GoneError extends Error {}
+
+export async function requireShelf({ sql }: Writer, itemId: string): Promise<Shelf> {
+  const shelf = await selectShelf(sql, itemId);
+  if (!shelf) throw new GoneError(`No item ${itemId}`);
+  return shelf;
+}
+
+/** What one tap did, and the handle to undo it by. */
+export interface Action {
+  actionId: string;
+  movements: Movement[];
+}
+
+/** New events sort after all others, so stepping the stored stock equals a full replay. */
+export async function move(writer: Writer, shelf: Shelf, movements: Movement[]): Promise<Action> {
+  const itemId = shelf.item.id;
+  const actionId = newId();
+  const at = writer.now.toISOString();
+  const events = movements.map(({ batch, kind, amount, setTo }): UsageEvent => {
+    const [id, updatedAt] = [newId(), writer.stamp()];
+    const batchId = batch.id;
+    return { id, updatedAt, itemId, batchId, amount, kind, at, actionId, setTo, reverses: null };
+  });
+  events.forEach(event => applyEntry(shelf.stock, event));
+
+  const moved = new Set(events.map(event => event.batchId));
+  await writer.put('usageEvents', events);
+  await storeRemainders(
+    writer.sql,
+    shelf.stock.filter(({ id }) => moved.has(id)).map(batch => [itemId, batch.id, batch.remaining]),
+  );
+  await storeListings(writer.sql, [shelf]);
+  return { actionId, movements };
+}
+
+export type UseOutcome = Exclude<UsePlan, { status: 'ready' }> | ({ status: 'used' } & Action);
+
+export function logUse(
+  database: Database,
+  itemId: string,
+  amount: Thousandths,
+  choice: PastUseByChoice = 'ask',
+): Promise<UseOutcome> {
+  return database.write(async writer => {
+    const shelf = await requireShelf(writer, itemId);
+    const plan = planUse(shelf.stock, amount, dayOf(writer.now), choice);
+    if (plan.status !== 'ready') return plan;
+    return { status: 'used', ...(await move(writer, shelf, plan.movements)) };
+  });
+}
+
+export function removeBatches(
+  database: Database,
+  itemId: string,
+  batchIds: readonly string[],
+  removal: Removal,
+): Promise<Action> {
+  return database.write(async writer => {
+    const shelf = await requireShelf(writer, itemId);
+    const batches = shelf.stock.filter(batch => batchIds.includes(batch.id));
+    if (batches.length === 0) throw new GoneError('None of these batches has stock');
+    const movements = batches.flatMap(batch => setRemaining(batch, 0, removal));
+    return move(writer, shelf, movements);
+  });
+}
+
+export async function putBatch(writer: Writer, itemId: string, fields: BatchFields) {
+  const [id, stamp] = [newId(), writer.stamp()];
+  await writer.put('batches', [
+    { ...fields, id, itemId, addedAt: stamp, updatedAt: stamp, deleted: false },
+  ]);
+  await replayItems(writer.sql, [itemId]);
+  return id;
+}
+
+/** Gives the new batch's id. */
+export function addBatch(database: Database, itemId: string, fields: BatchFields): Promise<string> {
+  return database.write(async writer => {
+    await requireShelf(writer, itemId);
+    return putBatch(writer, itemId, fields);
+  });
+}
+
+/** `quantity` is what remains. Leave it out unless the user changed it. */
+export function correctBatch(
+  database: Database,
+  itemId: string,
+  batchId: string,
+  { quantity, ...dating }: Partial<BatchFields>,
+): Promise<void> {
+  return database.write(async writer => {
+    const { sql } = writer;
+    const [batch] = await selectRecords(sql, 'batches', 'where itemId = ? and id = ?', [
+      itemId,
+      batchId,
+    ]);
+    if (!batch) throw new GoneError(`No batch ${batchId}`);
+    const { expiryDate = batch.expiryDate, dateKind = batch.dateKind } = dating;
+    if (expiryDate !== batch.expiryDate || dateKind !== batch.dateKind) {
+      await writer.put('batches', [{ ...batch, expiryDate, dateKind, updatedAt: writer.stamp() }]);
+      await replayItems(sql, [itemId]);
+    }
+    if (quantity === undefined) return;
+    const shelf = await requireShelf(writer, itemId);
+    const stock = shelf.stock.find(({ id }) => id === batchId);
+    if (!stock) throw new GoneError(`Batch ${batchId} is empty`);
+    await move(writer, shelf, setRemaining(stock, quantity, 'adjusted'));
+  });
+}
+
+const UNDO_NAMESPACE = '6f1d7c1e-52b8-4c55-9a0b-3e7d2f48a9c4';
+
+export function undoAction(database: Database, itemId: string, actionId: string): Promise<void> {
+  return database.write(async writer => {
+    await requireShelf(writer, itemId);
+    const events = await selectRecords(
+      writer.sql,
+      'usageEvents',
+      'where itemId = ? and actionId = ? and reverses is null',
+      [itemId, actionId],
+    );
+    const undo = { kind: 'adjusted', at: writer.now.toISOString(), actionId: newId() } as const;
+    await writer.put(
+      'usageEvents',
+      events.map(event => ({
+        ...event,
+        ...undo,
+        // The same on every device, so that two undos of one event count once.
+        id: derivedId(event.id, UNDO_NAMESPACE),
+        updatedAt: writer.stamp(),
+        setTo: null,
+        reverses: event.id,
+      })),
+    );
+    await replayItems(writer.sql, [itemId]);
+  });
+}
