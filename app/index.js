@@ -1,6 +1,8 @@
 // Hermes has neither crypto.getRandomValues nor Intl.PluralRules, and later imports need both.
 import 'react-native-get-random-values';
 import 'intl-pluralrules';
+// Android can start the app with no screen, only to deliver a reminder's event.
+import './src/device/reminders';
 
 import { AppRegistry } from 'react-native';
 

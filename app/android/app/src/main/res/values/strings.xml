@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ExpiryTracker</string>
+    <string name="app_name">Expiry Tracker</string>
 </resources>
