@@ -55,9 +55,6 @@ export function createHttpServer({ database, logLevel, trustProxy }: HttpOptions
     trustProxy,
     bodyLimit: WIRE_LIMITS.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    // Like any unknown field, these are dropped and don't fail the whole push.
-    onProtoPoisoning: 'remove',
-    onConstructorPoisoning: 'remove',
   });
   app.setErrorHandler(sendError);
   app.addHook('onResponse', async ({ log, method, routeOptions }, reply) => {

@@ -68,6 +68,8 @@ export async function openSqlite(path: string): Promise<Database> {
     file.pragma('fullfsync = ON');
     file.pragma('foreign_keys = ON');
     file.pragma('secure_delete = ON');
+    // Large pushes rewrite the same index pages, and a longer log copies each back less often.
+    file.pragma('wal_autocheckpoint = 8000');
     // Migrating comes first because a newer database must be refused untouched.
     await kysely.transaction().execute(transaction => migrate(transaction, 'blob'));
     await switchToWriteAheadLog(file);

@@ -6,10 +6,16 @@ import { checkChanges } from '../check-changes';
 import { HttpError, parseInput } from '../errors';
 import type { Services } from '../services';
 import { readPage, saveChanges } from '../store/records';
+import { limitJsonValues } from './json-body';
+
+// Several times what records have, which leaves room for fields that a newer app adds.
+const VALUES_PER_PUSH = WIRE_LIMITS.recordsPerPush * 100;
 
 const pullQuerySchema = z.object({ since: z.iso.datetime().transform(Date.parse).default(0) });
 
 export async function syncRoutes(app: FastifyInstance, { database }: Services) {
+  limitJsonValues(app, VALUES_PER_PUSH);
+
   app.post('/sync/push', async ({ body, account }): Promise<PushReply> => {
     if (!Array.isArray(body)) throw new HttpError(400, 'The body must be a JSON array of changes');
     if (body.length > WIRE_LIMITS.recordsPerPush) {

@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { describe, it } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
+
+import fc from 'fast-check';
+import { sql } from 'kysely';
+
+import { createClient, idsOf } from './support/client';
+import { ENGINES } from './support/databases';
+import { prepareProcesses } from './support/harness';
+import { events, jpeg } from './support/samples';
+
+const KILLS_PER_KIND = Math.ceil(Number(process.env.KILLS ?? 6) / 3);
+
+const moments = maxMs =>
+  fc.sample(fc.noBias(fc.nat(maxMs)), {
+    seed: Number(process.env.SEED ?? 1),
+    numRuns: KILLS_PER_KIND,
+  });
+
+async function assertIntact(scratch) {
+  if (scratch.env.DATABASE_URL) return;
+  const { rows } = await scratch.inspect(({ read }) => sql`pragma integrity_check`.execute(read));
+  assert.deepEqual(rows, [{ integrity_check: 'ok' }]);
+}
+
+/** Kills the server while three writers run. Its successor must have what was acknowledged. */
+async function killDuringWrites(t, engine, { create, send, verify }) {
+  const { scratch, launch } = await prepareProcesses(t, engine);
+  const delays = moments(150);
+  const tokens = await scratch.createSessions(delays.map((_, index) => `user-${index}`));
+  let server = launch();
+  let acknowledged = 0;
+  for (const [index, delay] of delays.entries()) {
+    const client = createClient(await server.url(), tokens[index]);
+    const writes = [];
+    const write = async () => {
+      const entry = { value: create(), isAcknowledged: false };
+      writes.push(entry);
+      const reply = await send(client, entry.value).catch(() => undefined);
+      if (reply) assert.equal(reply.status, 200);
+      return (entry.isAcknowledged = reply !== undefined);
+    };
+    assert.ok(await write());
+    const writers = [1, 2, 3].map(async () => {
+      while (await write());
+    });
+    await Promise.all([...writers, setTimeout(delay).then(() => server.stop('SIGKILL'))]);
+
+    server = launch();
+    const successor = createClient(await server.url(), tokens[index]);
+    await verify(successor, writes);
+    await assertIntact(scratch);
+    await successor.call('DELETE', '/account');
+    acknowledged += writes.filter(entry => entry.isAcknowledged).length;
+  }
+  t.diagnostic(`${delays.length} kills, ${acknowledged} acknowledged writes checked`);
+}
+
+for (const engine of ENGINES) {
+  describe(`kill -9 on ${engine}`, { concurrency: true }, () => {
+    it('loses no acknowledged push and stores no part of another', t =>
+      killDuringWrites(t, engine, {
+        create: () => events(250),
+        send: (client, changes) => client.push(changes),
+        async verify(client, writes) {
+          const stored = new Set(idsOf(await client.pullAll()));
+          for (const { value, isAcknowledged } of writes) {
+            const found = idsOf(value).filter(id => stored.has(id)).length;
+            if (isAcknowledged || found > 0) assert.equal(found, value.length);
+          }
+        },
+      }));
+
+    it('loses no acknowledged photo and stores no part of another', t =>
+      killDuringWrites(t, engine, {
+        create: () => ({ id: randomUUID(), bytes: jpeg(300_000) }),
+        send: (client, { id, bytes }) => client.upload(id, bytes),
+        async verify(client, writes) {
+          for (const { value, isAcknowledged } of writes) {
+            const { status, body } = await client.download(value.id);
+            if (isAcknowledged || status !== 404) assert.ok(value.bytes.equals(body));
+          }
+        },
+      }));
+
+    it('leaves a database that the next start can migrate', async t => {
+      for (const delay of moments(engine === 'SQLite' ? 40 : 100)) {
+        await t.test(`${delay} ms into the start`, async t => {
+          const { scratch, launch } = await prepareProcesses(t, engine);
+          const server = launch({}, { script: 'test/support/cued-main.ts' });
+          await server.printed(/Waiting/);
+          process.kill(server.pid, 'SIGUSR2');
+          await setTimeout(delay);
+          await server.stop('SIGKILL');
+          assert.equal((await scratch.createSessions(['anna'])).length, 1);
+          await assertIntact(scratch);
+        });
+      }
+    });
+  });
+}
