@@ -1,0 +1,35 @@
+// A zone with summer time, so that a day or a time handled as UTC fails a test.
+process.env.TZ = 'Europe/Berlin';
+
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@bam.tech',
+  '@dr.pogodin',
+  '@invertase',
+  '@notifee',
+  '@op-engineering',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map(platform => ({
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    roots: ['<rootDir>/test'],
+    transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+    },
+    moduleNameMapper: { '\\.ttf$': '<rootDir>/test/phone/font.js' },
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/set-up.js'],
+  })),
+};

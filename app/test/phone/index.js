@@ -1,0 +1,64 @@
+// A phone whose native modules are fakes. Above them, every library's own JavaScript runs.
+import { Platform } from 'react-native';
+
+import { fakeCamera } from './camera';
+import { fakeFiles } from './files';
+import { fakeNotifications } from './notifications';
+import { fakePhotoTools } from './photo-tools';
+import { fakeSignIn } from './sign-in';
+import { fakeSqlite } from './sqlite';
+import { fakeSystem } from './system';
+
+export const isIos = Platform.OS === 'ios';
+export const onIos = isIos ? test : () => {};
+export const onAndroid = isIos ? () => {} : test;
+
+let quitApp = () => {};
+
+export const switchOffPhone = () => quitApp();
+
+/** Sends an event from native code to the running app. */
+const emit = (name, body) => require('react-native').DeviceEventEmitter.emit(name, body);
+
+/** A new phone with a fresh install. Modules must be required after this, not imported. */
+export function newPhone(buildSettings = {}) {
+  const files = fakeFiles(isIos);
+  const parts = {
+    files,
+    photoTools: fakePhotoTools(isIos, files),
+    camera: fakeCamera(isIos),
+    notifications: fakeNotifications(isIos, emit),
+    signIn: fakeSignIn(isIos),
+    sqlite: fakeSqlite(),
+    system: fakeSystem(isIos, emit),
+  };
+
+  /** Starts a new JavaScript runtime; what the phone stores is kept. */
+  function relaunch() {
+    quitApp();
+    jest.resetModules();
+    jest.useFakeTimers({ now: Date.now(), advanceTimers: 5, doNotFake: ['nextTick'] });
+    jest.doMock('../../build-settings.json', () => ({
+      serverUrl: '',
+      googleWebClientId: '',
+      googleIosClientId: '',
+      localSignIn: false,
+      ...buildSettings,
+    }));
+    const reactNative = require('react-native');
+    for (const part of Object.values(parts)) {
+      Object.assign(reactNative.NativeModules, part.modules);
+      part.onLaunch?.(reactNative);
+    }
+    const ui = require('@testing-library/react-native/pure');
+    quitApp = () => {
+      ui.cleanup();
+      jest.clearAllTimers();
+    };
+    phone.ui = ui;
+  }
+
+  const phone = { ...parts, emit, relaunch };
+  relaunch();
+  return phone;
+}

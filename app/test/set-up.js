@@ -1,0 +1,3 @@
+import { switchOffPhone } from './phone';
+
+afterEach(switchOffPhone);
