@@ -66,7 +66,10 @@ export class Database {
   }
 
   /** The one write path: everything that `work` does commits together, or none of it does. */
-  write<T>(work: (writer: Writer) => Promise<T>, origin: WriteOrigin = 'user'): Promise<T> {
+  write<T>(
+    work: (writer: Writer) => Promise<T>,
+    origin: WriteOrigin | ((result: T) => WriteOrigin) = 'user',
+  ): Promise<T> {
     return this.read(async sql => {
       const clock = { ...this.clock };
       const result = await inTransaction(sql, async () => {
@@ -81,9 +84,10 @@ export class Database {
         return outcome;
       });
       this.clock = clock;
-      if (origin !== 'bookkeeping') this.revision++;
+      const cause = typeof origin === 'function' ? origin(result) : origin;
+      if (cause !== 'bookkeeping') this.revision++;
       // A listener that throws must not make a committed write look failed.
-      this.listeners.forEach(listener => void Promise.resolve(origin).then(listener));
+      this.listeners.forEach(listener => void Promise.resolve(cause).then(listener));
       return result;
     });
   }

@@ -2,7 +2,7 @@ import { payloadSchemas, type RecordOf, type Table, toPayload } from '@expiry/co
 
 import { type Sql, type SqlValue, upsertRows } from './connection';
 
-const KEYS: Record<Table, string> = {
+export const KEYS: Record<Table, string> = {
   categories: 'id',
   locations: 'id',
   items: 'id',
@@ -10,13 +10,17 @@ const KEYS: Record<Table, string> = {
   usageEvents: 'itemId, id',
 };
 
+/** The ids of an item's events that were undone. Binds the item's id. */
+export const UNDONE = `(select reverses from usageEvents indexed by undos
+  where itemId = ? and reverses is not null)`;
+
 export function columnsOf<T extends Table>(table: T) {
   return Object.keys(payloadSchemas[table].shape) as Array<keyof RecordOf<T> & string>;
 }
 
 const upserts = new Map<Table, string>();
 
-function upsertInto(table: Table): string {
+export function upsertInto(table: Table): string {
   const statement =
     upserts.get(table) ??
     `${upsertRows(table, KEYS[table], columnsOf(table))}
@@ -37,18 +41,19 @@ export async function storeRecords<T extends Table>(
   await sql(upsertInto(table), [JSON.stringify(rows)]);
 }
 
-/** Adds a pending change for each record. */
+/** Adds a pending change for each record, without the fields that only this device has. */
 export async function queueRecords<T extends Table>(
   sql: Sql,
   table: T,
   records: ReadonlyArray<RecordOf<T>>,
 ): Promise<void> {
   if (records.length === 0) return;
+  const payloads = records.map(record => toPayload(table, record));
   await sql(
     `insert into pendingChanges (tableName, recordId, op, payload)
       select ?, value ->> 'id', iif(value ->> 'deleted', 'delete', 'upsert'), value
       from json_each(?)`,
-    [table, JSON.stringify(records.map(record => toPayload(table, record)))],
+    [table, JSON.stringify(payloads, columnsOf(table))],
   );
 }
 

@@ -34,13 +34,24 @@ const LOCAL = [
   `create table device (
     id integer primary key check (id = 1),
     highestStamp integer not null default 0, clockOffset integer not null default 0,
-    userId text, accountEpoch text, provider text, cursor text, lastSyncAt text
+    userId text, accountEpoch text, provider text, cursor text, lastSyncAt text,
+    requeueFrom text
   )`,
   'insert into device (id) values (1)',
   // Ids are never reused, so that a reply clears only the entries that were sent.
   `create table pendingChanges (
     id integer primary key autoincrement, tableName text not null, recordId text not null,
     op text not null, payload text not null, attempts integer not null default 0, parkedReason text
+  )`,
+  'create index parked_changes on pendingChanges (recordId) where parkedReason is not null',
+  // Pulled records wait here until they are merged. A subject is an item or a place.
+  `create table inbox (
+    page integer not null, subjectId text not null, tableName text not null, records text not null
+  )`,
+  'create index inbox_by_page on inbox (page, subjectId)',
+  'create table inboxSubjects (id text primary key, records integer not null) without rowid',
+  `create table unreadableChanges (
+    id text primary key, change text not null, reason text not null
   )`,
   // The photo files on this device.
   `create table photos (
