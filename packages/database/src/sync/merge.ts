@@ -1,0 +1,83 @@
+import { type RecordOf, type Table, TABLES } from '@expiry/core';
+
+import type { Sql } from '../connection';
+import type { Database } from '../database';
+import { columnsOf, upsertInto } from '../records';
+import { replayItems } from '../summaries';
+import { isLedger } from './subjects';
+
+// A step ends at whichever comes first, so that no screen waits long for the database.
+const RECORDS_PER_STEP = 600;
+const SUBJECTS_PER_STEP = 100;
+
+export async function countUnmerged(database: Database): Promise<number> {
+  const [inbox] = await database.read(sql =>
+    sql<{ records: number }>('select total(records) as records from inboxSubjects'),
+  );
+  return inbox?.records ?? 0;
+}
+
+/** Removes from the inbox everything about its first few subjects, whichever page it came in. */
+async function takeFromInbox(sql: Sql) {
+  const subjects = await sql<{ id: string; records: number }>(
+    `select id, records from inboxSubjects order by id limit ${SUBJECTS_PER_STEP}`,
+  );
+  let count = 0;
+  let lastId: string | undefined;
+  for (const { id, records } of subjects) {
+    if (count >= RECORDS_PER_STEP) break;
+    count += records;
+    lastId = id;
+  }
+  if (lastId === undefined) return [];
+  await sql('delete from inboxSubjects where id <= ?', [lastId]);
+  // Naming each page lets the index seek to these subjects and skip the others.
+  return sql<{ tableName: Table; records: string }>(
+    `with recursive pages (page) as (
+        select min(page) from inbox
+        union all select page + 1 from pages where page < (select max(page) from inbox)
+      )
+      delete from inbox where page in pages and subjectId <= ? returning tableName, records`,
+    [lastId],
+  );
+}
+
+/** Gives the subjects of the records that were news, which an echo of our own push is not. */
+async function storeNews(sql: Sql, table: Table, records: Array<Record<string, unknown>>) {
+  if (records.length === 0) return [];
+  const columns: string[] = columnsOf(table);
+  const rowOf = (name: string) => columns.map(column => `${name}.${column}`).join();
+  const stored = await sql<{ subjectId: string }>(
+    `${upsertInto(table)} and (${rowOf('excluded')}) is not (${rowOf(table)})
+      returning ${isLedger(table) ? 'itemId' : 'id'} as subjectId`,
+    [JSON.stringify(records.map(record => columns.map(column => record[column])))],
+  );
+  return stored.map(({ subjectId }) => subjectId);
+}
+
+export interface MergeStep {
+  /** 0 once the inbox is empty. */
+  merged: number;
+  hadNews: boolean;
+}
+
+/** Merges a few whole items, so each is replayed once and none is ever shown half updated. */
+export function mergeSome(database: Database): Promise<MergeStep> {
+  return database.write(
+    async ({ sql }) => {
+      const groups = await takeFromInbox(sql);
+      const changed = new Set<string>();
+      let merged = 0;
+      for (const table of TABLES) {
+        const records = groups
+          .filter(({ tableName }) => tableName === table)
+          .flatMap(group => JSON.parse(group.records) as Array<RecordOf<Table>>);
+        merged += records.length;
+        for (const subjectId of await storeNews(sql, table, records)) changed.add(subjectId);
+      }
+      if (changed.size > 0) await replayItems(sql, changed);
+      return { merged, hadNews: changed.size > 0 };
+    },
+    ({ hadNews }) => (hadNews ? 'sync' : 'bookkeeping'),
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  type Credentials,
+  photoReplySchema,
+  type Provider,
+  pullReplySchema,
+  pushReplySchema,
+  sessionSchema,
+} from '@expiry/core';
+import axios from 'axios';
+
+// A timeout covers the whole transfer, so it allows for a slow mobile link.
+const TIMEOUT_MS = { account: 15_000, records: 60_000, photo: 120_000 };
+
+function check(isFromApi: boolean) {
+  if (!isFromApi) throw new Error('The reply did not come from the sync server');
+}
+
+export type Api = ReturnType<typeof createApi>;
+
+/** Each call rejects unless the reply has the API's own shape. */
+export function createApi(serverUrl: string, token?: string, signal?: AbortSignal) {
+  const http = axios.create({
+    baseURL: serverUrl,
+    headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
+    timeout: TIMEOUT_MS.account,
+    signal,
+    // Only Node heeds this. Elsewhere a redirect is followed, and its reply fails the checks.
+    maxRedirects: 0,
+  });
+
+  return {
+    async signIn(provider: Provider, credentials: Credentials) {
+      return sessionSchema.parse((await http.post(`/auth/${provider}`, credentials)).data);
+    },
+
+    async signOut() {
+      check((await http.post('/auth/sign-out')).status === 204);
+    },
+
+    async deleteAccount() {
+      check((await http.delete('/account')).status === 204);
+    },
+
+    async push(changes: ReadonlyArray<{ recordId: string; json: string }>) {
+      const { data } = await http.post(
+        '/sync/push',
+        `[${changes.map(({ json }) => json).join()}]`,
+        {
+          headers: { 'Content-Type': 'application/json' },
+          // The default would parse the body only to see that it is JSON.
+          transformRequest: [],
+          timeout: TIMEOUT_MS.records,
+        },
+      );
+      const { accepted, rejected } = pushReplySchema.parse(data);
+      const answered = new Set([...accepted, ...rejected.map(({ recordId }) => recordId)]);
+      check(changes.every(({ recordId }) => answered.has(recordId)));
+      return rejected;
+    },
+
+    async pull(since: string | null) {
+      const { data } = await http.get('/sync/pull', {
+        params: { since },
+        timeout: TIMEOUT_MS.records,
+      });
+      const page = pullReplySchema.parse(data);
+      check(!page.hasMore || page.cursor > (since ?? ''));
+      return page;
+    },
+
+    async uploadPhoto(id: string, file: unknown) {
+      const form = new FormData();
+      form.append('id', id);
+      form.append('file', file as Blob);
+      const { data } = await http.postForm('/photos', form, { timeout: TIMEOUT_MS.photo });
+      check(photoReplySchema.parse(data).photoRemoteId === id);
+    },
+
+    async downloadPhoto(id: string): Promise<ArrayBuffer> {
+      const { data, headers } = await http.get<ArrayBuffer>(`/photos/${id}`, {
+        responseType: 'arraybuffer',
+        timeout: TIMEOUT_MS.photo,
+      });
+      check(String(headers['content-type']).startsWith('image/'));
+      // Node gives a Buffer, which this copies; an ArrayBuffer passes through.
+      return new Uint8Array(data).buffer;
+    },
+  };
+}

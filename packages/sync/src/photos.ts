@@ -1,0 +1,68 @@
+import { releaseUnusedPhotos } from '@expiry/database';
+import {
+  countFailedUpload,
+  forgetPhoto,
+  keepDownloadedPhoto,
+  markPhotoUploaded,
+  parkPhoto,
+  readPhotosToDownload,
+  readPhotosToUpload,
+} from '@expiry/database/src/sync';
+
+import type { Context } from './context';
+import { isNotFound, rejectionOf } from './failures';
+import type { Outcome } from './lane';
+
+async function uploadPhoto({ database, api, photoFiles }: Context, id: string) {
+  try {
+    const file = await photoFiles.uploadPart(id);
+    if (!file) return await forgetPhoto(database, id);
+    await api.uploadPhoto(id, file);
+    await markPhotoUploaded(database, id);
+  } catch (error) {
+    const reason = rejectionOf(error);
+    if (reason !== null) return parkPhoto(database, id, reason);
+    await countFailedUpload(database, id);
+    throw error;
+  }
+}
+
+export async function uploadPhotos(context: Context): Promise<Outcome> {
+  const ids = await readPhotosToUpload(context.database);
+  for (const [index, id] of ids.entries()) {
+    await uploadPhoto(context, id);
+    context.advance({ phase: 'photos', done: index + 1, total: ids.length });
+  }
+  return 'done';
+}
+
+/** False if the other device has not uploaded it yet, or this one could not keep it. */
+async function downloadPhoto({ database, api, photoFiles }: Context, id: string) {
+  let jpeg: ArrayBuffer;
+  try {
+    jpeg = await api.downloadPhoto(id);
+  } catch (error) {
+    if (isNotFound(error)) return false;
+    throw error;
+  }
+  try {
+    await photoFiles.store(id, jpeg);
+  } catch {
+    return false;
+  }
+  await keepDownloadedPhoto(database, id);
+  return true;
+}
+
+/** Makes the files on this device match what its items name. */
+export async function downloadPhotos(context: Context): Promise<Outcome> {
+  const { database, photoFiles } = context;
+  for (const id of await releaseUnusedPhotos(database)) await photoFiles.remove(id);
+  const ids = await readPhotosToDownload(database);
+  let outcome: Outcome = 'done';
+  for (const [index, id] of ids.entries()) {
+    if (!(await downloadPhoto(context, id))) outcome = 'tryLater';
+    context.advance({ phase: 'photos', done: index + 1, total: ids.length });
+  }
+  return outcome;
+}

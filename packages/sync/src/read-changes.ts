@@ -1,0 +1,33 @@
+import { fromPayload, payloadSchemas, TABLES } from '@expiry/core';
+import type { Arrivals } from '@expiry/database/src/sync';
+import { z } from 'zod';
+
+const envelopeSchema = z.object({ table: z.enum(TABLES), payload: z.unknown() });
+const namedSchema = z.object({ recordId: z.string() });
+
+function readChange(change: unknown) {
+  const envelope = envelopeSchema.safeParse(change);
+  if (!envelope.success) return envelope.error;
+  const { table, payload } = envelope.data;
+  const parsed = payloadSchemas[table].safeParse(payload);
+  return parsed.success ? { table, record: fromPayload(table, parsed.data) } : parsed.error;
+}
+
+export function readChanges(changes: unknown[]): Arrivals {
+  const arrivals: Arrivals = { records: [], unreadable: [] };
+  for (const change of changes) {
+    const outcome = readChange(change);
+    if ('record' in outcome) {
+      arrivals.records.push(outcome);
+      continue;
+    }
+    const json = JSON.stringify(change);
+    const field = outcome.issues[0]?.path.join('.') || 'record';
+    arrivals.unreadable.push({
+      id: namedSchema.safeParse(change).data?.recordId ?? json,
+      change: json,
+      reason: `${field}: Not readable by this version of the app`,
+    });
+  }
+  return arrivals;
+}
