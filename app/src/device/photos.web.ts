@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { useEffect, useState } from 'react';
 import { v4 as newId } from 'uuid';
 
@@ -31,7 +32,9 @@ async function resize(image: Blob, size: PhotoSize): Promise<Blob> {
   const bitmap = await createImageBitmap(image);
   const scale = Math.min(1, LONGEST_SIDE[size] / Math.max(bitmap.width, bitmap.height));
   const scaled = (length: number) => Math.max(1, Math.round(length * scale));
-  const canvas = new OffscreenCanvas(scaled(bitmap.width), scaled(bitmap.height));
+  const canvas = document.createElement('canvas');
+  canvas.width = scaled(bitmap.width);
+  canvas.height = scaled(bitmap.height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no canvas to resize the photo on');
   // JPEG has no transparency, which would otherwise turn black.
@@ -40,7 +43,9 @@ async function resize(image: Blob, size: PhotoSize): Promise<Blob> {
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY_PERCENT / 100 });
+  // toBlob waits for idle time, which on a still page takes Chromium a second to give.
+  const [, base64 = ''] = canvas.toDataURL('image/jpeg', JPEG_QUALITY_PERCENT / 100).split(',');
+  return new Blob([Uint8Array.from(toByteArray(base64))], { type: 'image/jpeg' });
 }
 
 async function keep(photoId: string, full: Blob): Promise<void> {
