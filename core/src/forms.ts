@@ -2,7 +2,7 @@ import type { Day } from './calendar';
 import { readBarcode, readDate, readQuantity, sameNameKey, tidyText } from './input';
 import type { Place } from './places';
 import { SOON_DAYS_RANGE } from './preferences';
-import { ONE, type Thousandths } from './quantity';
+import { MAX_QUANTITY, ONE, type Thousandths } from './quantity';
 import { type Batch, DEFAULT_UNIT, fitsIn, type Item, TEXT_LIMITS } from './records';
 
 /** Why a field cannot be saved. The screens put it into words. */
@@ -103,11 +103,11 @@ export function checkPlaceName(text: string, others: readonly Place[]): Checked<
   return taken ? refuse({ code: 'nameTaken' }) : name;
 }
 
-/** The step of a stepper: whole units, and never down to nothing. */
+/** The step of a stepper: whole units, and never to a quantity that cannot be saved. */
 export function stepQuantity(quantity: Thousandths, direction: 1 | -1): Thousandths {
   const step = quantity < ONE || (quantity === ONE && direction < 0) ? ONE / 2 : ONE;
   const stepped = quantity + direction * step;
-  return stepped > 0 ? stepped : quantity;
+  return stepped > 0 && stepped <= MAX_QUANTITY ? stepped : quantity;
 }
 
 export type BatchFields = Pick<Batch, 'quantity' | 'expiryDate' | 'dateKind'>;

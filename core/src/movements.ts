@@ -30,7 +30,7 @@ export function planUse(
   if (amount > available) return { status: 'short', available };
 
   const draws = draw(usable, amount);
-  if (choice === 'ask' && draws.some(({ batch }) => pastUseBy.includes(batch))) {
+  if (choice === 'ask' && draws.some(({ batch }) => isPastUseBy(batch, today))) {
     const enoughWithout = available - totalOf(pastUseBy) >= amount;
     return { status: 'pastUseBy', batches: pastUseBy, enoughWithout };
   }

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  bestLanguage,
+  checkBatchDraft,
+  checkItemDraft,
+  checkLevel,
+  checkPlaceName,
+  checkQuantity,
+  checkSoonDays,
+  DEFAULT_CATEGORIES,
+  defaultDateKind,
+  MAX_QUANTITY,
+  preferencesSchema,
+  stepQuantity,
+} from '../src';
+
+const outcome = checked => (checked.ok ? checked.value : checked.problem.code);
+const checkItem = changes =>
+  checkItemDraft(
+    {
+      name: 'Rice',
+      unit: '',
+      categoryId: 'food',
+      locationId: 'pantry',
+      lowStockThreshold: '',
+      barcode: '',
+      photoRemoteId: null,
+      notes: '',
+      ...changes,
+    },
+    'de',
+    'Stk.',
+  );
+
+test('a quantity is above zero with up to three decimals, and a level may be zero', () => {
+  for (const [text, expected] of [
+    ['1,5', 1500],
+    ['1.5', 1500],
+    ['9999999,999', MAX_QUANTITY],
+    ['10000000', 'tooLarge'],
+    ['0,0001', 'tooPrecise'],
+    ['0', 'notPositive'],
+    ['-1', 'notPositive'],
+    ['', 'required'],
+    ['1.500', 'ambiguousQuantity'],
+  ]) {
+    assert.equal(outcome(checkQuantity(text, 'de')), expected, text);
+  }
+  assert.equal(outcome(checkLevel('0', 'de')), 0);
+});
+
+test('a batch may have a past date or none, and each bad field gets its own problem', () => {
+  const check = (quantity, expiryDate) =>
+    checkBatchDraft({ quantity, expiryDate, dateKind: 'use_by' }, 'en-GB', '2027-01-06');
+  assert.equal(check('1', '2026-12-01').fields.expiryDate, '2026-12-01');
+  assert.deepEqual(check('1', '').fields, { quantity: 1000, expiryDate: null, dateKind: 'use_by' });
+  assert.deepEqual(check('0', '31/02/2028'), {
+    fields: null,
+    problems: { quantity: { code: 'notPositive' }, expiryDate: { code: 'impossible' } },
+  });
+});
+
+test('an item needs a name, a category and a location', () => {
+  const required = { code: 'required' };
+  assert.deepEqual(checkItem({ name: ' \u200b', categoryId: null, locationId: null }), {
+    fields: null,
+    problems: { name: required, categoryId: required, locationId: required },
+  });
+});
+
+test('text limits count characters', () => {
+  for (const [field, limit] of Object.entries({ name: 80, unit: 20, notes: 500, barcode: 512 })) {
+    assert.equal(checkItem({ [field]: '🥫'.repeat(limit) }).fields[field], '🥫'.repeat(limit));
+    assert.deepEqual(checkItem({ [field]: 'a'.repeat(limit + 1) }).problems, {
+      [field]: { code: 'tooLong', limit },
+    });
+  }
+});
+
+test('the default unit is stored in one spelling, so that it follows the language', () => {
+  const stored = ['', 'stk.', 'PCS', 'kg'].map(unit => checkItem({ unit }).fields.unit);
+  assert.deepEqual(stored, ['pcs', 'pcs', 'pcs', 'kg']);
+});
+
+test('a threshold of 0 is kept, and notes keep their lines', () => {
+  const { fields } = checkItem({ lowStockThreshold: '0', notes: ' top \r\nshelf\n' });
+  assert.deepEqual([fields.lowStockThreshold, fields.notes], [0, 'top\nshelf']);
+  assert.equal(checkItem({}).fields.lowStockThreshold, null);
+});
+
+test('place names are unique ignoring case and surrounding spaces', () => {
+  const names = [' CELLAR ', ' Cellar 2 ', ' ', 'a'.repeat(41)];
+  assert.deepEqual(
+    names.map(name => outcome(checkPlaceName(name, [{ name: 'Cellar' }]))),
+    ['nameTaken', 'Cellar 2', 'required', 'tooLong'],
+  );
+});
+
+test('only Medicine defaults to use-by', () => {
+  assert.deepEqual([...DEFAULT_CATEGORIES.map(({ id }) => id), null].map(defaultDateKind), [
+    'best_before',
+    'use_by',
+    'best_before',
+    'best_before',
+  ]);
+});
+
+test('a stepper stays within what can be saved', () => {
+  const steps = direction => [500, 1000, 2000].map(from => stepQuantity(from, direction));
+  assert.deepEqual(steps(1), [1000, 2000, 3000]);
+  assert.deepEqual(steps(-1), [500, 500, 1000]);
+  assert.equal(stepQuantity(MAX_QUANTITY, 1), MAX_QUANTITY);
+});
+
+test('the soon window is 1 to 90 whole days', () => {
+  const read = text => outcome(checkSoonDays(text, 'en'));
+  assert.deepEqual(['1', '90'].map(read), [1, 90]);
+  for (const text of ['0', '91', '1.5', '', 'x']) assert.equal(read(text), 'soonDaysRange');
+});
+
+test('one unreadable setting leaves the others alone', () => {
+  const read = preferencesSchema.parse({
+    soonWindowDays: 0,
+    reminderTime: '25:00',
+    language: 'ja',
+  });
+  assert.deepEqual([read.soonWindowDays, read.reminderTime, read.language], [7, '09:00', 'ja']);
+});
+
+test('the language is the first of the device that the app speaks', () => {
+  assert.equal(bestLanguage(['sv-SE', 'uk-UA', 'en']), 'uk');
+  assert.equal(bestLanguage(['sv-SE']), 'en');
+});

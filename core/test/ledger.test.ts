@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { replay } from '../src';
+import { stampAt, stockOf } from './support';
+
+const batches = stockOf([5, '2027-06-01'], [5, '2027-07-01']).map(batch => ({
+  ...batch,
+  quantity: batch.remaining,
+}));
+const entry = (id, second, fields) => ({
+  id,
+  updatedAt: stampAt(second),
+  batchId: 'A',
+  amount: 1000,
+  setTo: null,
+  reverses: null,
+  ...fields,
+});
+
+/** Replays in both arrival orders, which must agree. */
+function remaining(entries, added = batches) {
+  const stock = replay(added, entries);
+  assert.deepEqual(replay(added.toReversed(), entries.toReversed()), stock);
+  return Object.fromEntries(stock.map(batch => [batch.id, batch.remaining / 1000]));
+}
+
+test('two devices that each use 1 of 5 leave 3', () => {
+  assert.deepEqual(remaining([entry('x', 10), entry('y', 10)]), { A: 3, B: 5 });
+});
+
+test('a shortfall spills onto the next batch, and stops at zero', () => {
+  const uses = [10, 11, 12].map(second => entry(`${second}`, second, { amount: 4000 }));
+  assert.deepEqual(remaining(uses.slice(0, 2)), { A: 0, B: 2 });
+  assert.deepEqual(remaining(uses), { A: 0, B: 0 });
+});
+
+test('a shortfall is never charged to a later purchase', () => {
+  const boughtLater = [batches[0], { ...batches[1], addedAt: stampAt(20) }];
+  assert.deepEqual(remaining([entry('x', 10, { amount: 7000 })], boughtLater), { A: 0, B: 5 });
+});
+
+test('the same correction or discard from two devices counts once', () => {
+  const twice = fields => [entry('x', 10, fields), entry('y', 11, fields)];
+  assert.deepEqual(remaining(twice({ amount: 2000, setTo: 3000 })), { A: 3, B: 5 });
+  assert.deepEqual(remaining(twice({ amount: 5000, setTo: 0 })), { A: 0, B: 5 });
+});
+
+test('events replay by stamp, then by id', () => {
+  const correction = { setTo: 3000 };
+  assert.deepEqual(remaining([entry('x', 11), entry('y', 10, correction)]), { A: 2, B: 5 });
+  assert.deepEqual(remaining([entry('x', 10), entry('y', 10, correction)]), { A: 3, B: 5 });
+});
+
+test('an undo and its event are both skipped, whichever has arrived', () => {
+  const undo = entry('y', 11, { reverses: 'x' });
+  assert.deepEqual(remaining([entry('x', 10), undo]), { A: 5, B: 5 });
+  assert.deepEqual(remaining([undo]), { A: 5, B: 5 });
+});
+
+test('an event whose batch has not arrived changes nothing', () => {
+  assert.deepEqual(remaining([entry('x', 10, { batchId: 'Z' })]), { A: 5, B: 5 });
+});
