@@ -15,10 +15,9 @@ import {
 import type { Sql } from './connection';
 import type { Database } from './database';
 import { selectPlaces } from './places';
+import { UNDONE } from './records';
 import { selectShelf, type Shelf } from './summaries';
 
-const UNDONE = `(select reverses from usageEvents indexed by undos
-  where itemId = ? and reverses is not null)`;
 const USES = `from usageEvents indexed by events_by_time
   where itemId = ? and kind = 'used' and id not in ${UNDONE}`;
 

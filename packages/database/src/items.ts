@@ -5,7 +5,7 @@ import { type BatchFields, type Item, type ItemFields, setRemaining } from '@exp
 import type { Database, Writer } from './database';
 import { selectBarcodeOwner } from './lookup';
 import { move, putBatch, requireShelf } from './stock';
-import { type Shelf, storeListings } from './summaries';
+import { relistItems, type Shelf } from './summaries';
 
 export class DuplicateBarcodeError extends Error {
   constructor(readonly owner: Pick<Item, 'id' | 'name'>) {
@@ -45,8 +45,9 @@ function recordOf({ item: { photoLocalUri: _, ...record } }: Shelf): Item {
 export function editItem(database: Database, itemId: string, changes: Partial<ItemFields>) {
   return database.write(async writer => {
     const before = recordOf(await requireShelf(writer, itemId));
-    await putItem(writer, { ...before, ...changes, deleted: false }, before);
-    await storeListings(writer.sql, [await requireShelf(writer, itemId)]);
+    const given = Object.entries(changes).filter(([, value]) => value !== undefined);
+    await putItem(writer, { ...before, ...Object.fromEntries(given), deleted: false }, before);
+    await relistItems(writer.sql, [itemId]);
   });
 }
 

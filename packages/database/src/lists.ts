@@ -82,7 +82,7 @@ interface Source {
 }
 
 async function selectRange(sql: Sql, sources: Source[], { start, end }: Range) {
-  const reads: Array<Promise<Listing[]>> = [];
+  const reads: Array<Promise<Array<{ shown: string }>>> = [];
   let first = 0;
   for (const { section, index, where } of sources) {
     const offset = Math.max(start - first, 0);
@@ -91,14 +91,15 @@ async function selectRange(sql: Sql, sources: Source[], { start, end }: Range) {
     if (limit <= 0) continue;
     reads.push(
       sql(
-        `select id, name, unit, categoryId, locationId, photoLocalUri, total, low, due
-          from listings indexed by ${index} where ${where.text}
-          order by earliest, folded limit +? offset +?`,
+        `select group_concat(shown) as shown from (
+          select shown from listings indexed by ${index} where ${where.text}
+          order by earliest, folded limit +? offset +?)`,
         [...where.values, limit, offset],
       ),
     );
   }
-  return (await Promise.all(reads)).flat();
+  const pages = (await Promise.all(reads)).flat();
+  return JSON.parse(`[${pages.map(({ shown }) => shown).join(',')}]`) as Listing[];
 }
 
 async function selectList(sql: Sql, overview: Overview, all: Source[], range: Range) {

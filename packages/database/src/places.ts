@@ -13,7 +13,7 @@ import {
 import { IN_LIST, type Sql } from './connection';
 import type { Database, Writer } from './database';
 import { selectRecords } from './records';
-import { replayItems } from './summaries';
+import { relistItems } from './summaries';
 
 export const PLACE_COLUMN = { category: 'categoryId', location: 'locationId' } as const;
 const PLACE_TABLE = { category: 'categories', location: 'locations' } as const;
@@ -73,11 +73,12 @@ export function deletePlace(
       `select id from listings where ${PLACE_COLUMN[kind]} ${IN_LIST}`,
       [JSON.stringify(ids)],
     );
-    if (filed.length > 0 && moveToId === undefined) return 'inUse';
+    const movesOut = moveToId !== undefined && !ids.includes(moveToId);
+    if (filed.length > 0 && !movesOut) return 'inUse';
     for (let start = 0; start < filed.length; start += ITEMS_PER_MOVE) {
       const itemIds = filed.slice(start, start + ITEMS_PER_MOVE).map(({ id }) => id);
       await restamp(writer, 'items', itemIds, { [PLACE_COLUMN[kind]]: moveToId });
-      await replayItems(writer.sql, itemIds);
+      await relistItems(writer.sql, itemIds);
     }
     await restamp(writer, PLACE_TABLE[kind], ids, { deleted: true });
     return 'deleted';

@@ -15,8 +15,15 @@ import {
 } from '@expiry/core';
 
 import type { Database, Writer } from './database';
-import { selectRecords } from './records';
-import { replayItems, selectShelf, type Shelf, storeListings, storeRemainders } from './summaries';
+import { selectRecords, UNDONE } from './records';
+import {
+  relistItems,
+  replayItems,
+  selectShelf,
+  type Shelf,
+  storeListings,
+  storeRemainders,
+} from './summaries';
 
 /** The item or batch was removed, on this device or another, while it was on screen. */
 export class GoneError extends Error {}
@@ -91,7 +98,9 @@ export async function putBatch(writer: Writer, itemId: string, fields: BatchFiel
   await writer.put('batches', [
     { ...fields, id, itemId, addedAt: stamp, updatedAt: stamp, deleted: false },
   ]);
-  await replayItems(writer.sql, [itemId]);
+  // No event can spill onto a batch added after it, so there is nothing to replay.
+  await storeRemainders(writer.sql, [[itemId, id, fields.quantity]]);
+  await relistItems(writer.sql, [itemId]);
   return id;
 }
 
@@ -134,13 +143,19 @@ const UNDO_NAMESPACE = '6f1d7c1e-52b8-4c55-9a0b-3e7d2f48a9c4';
 
 export function undoAction(database: Database, itemId: string, actionId: string): Promise<void> {
   return database.write(async writer => {
-    await requireShelf(writer, itemId);
-    const events = await selectRecords(
-      writer.sql,
-      'usageEvents',
-      'where itemId = ? and actionId = ? and reverses is null',
-      [itemId, actionId],
-    );
+    const [[item], events] = await Promise.all([
+      selectRecords(writer.sql, 'items', 'where id = ?', [itemId]),
+      selectRecords(
+        writer.sql,
+        'usageEvents',
+        `where itemId = ? and actionId = ? and reverses is null and id not in ${UNDONE}`,
+        [itemId, actionId, itemId],
+      ),
+    ]);
+    // A deleted item that another device restocked hides again with its last use. Undoing that use
+    // must work, while undoing one from before the deletion must not bring the item back.
+    const followsItem = item && events.some(({ updatedAt }) => updatedAt > item.updatedAt);
+    if (!followsItem) await requireShelf(writer, itemId);
     const undo = { kind: 'adjusted', at: writer.now.toISOString(), actionId: newId() } as const;
     await writer.put(
       'usageEvents',

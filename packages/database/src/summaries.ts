@@ -39,18 +39,21 @@ async function selectItems(sql: Sql, match: string, value: string): Promise<Stor
 /** A deleted item shows while it has stock, which another device may have added. */
 const isVisible = ({ item, stock }: Shelf) => !item.deleted || totalOf(stock) > 0;
 
-/** A visible item with the batches that have something left. */
-export async function selectShelf(sql: Sql, itemId: string): Promise<Shelf | null> {
-  const [[item], stock] = await Promise.all([
-    selectItems(sql, '= ?', itemId),
-    sql<Stock>(
-      `select id, expiryDate, dateKind, addedAt, remaining from batches
-        where itemId = ? and remaining > 0 and not deleted`,
-      [itemId],
-    ),
+/** Hidden items too, each with the batches that have something left. */
+async function selectShelves(sql: Sql, match: string, value: string): Promise<Shelf[]> {
+  const [items, stock] = await Promise.all([
+    selectItems(sql, match, value),
+    sql<OfItem<Stock>>(
+      `select itemId, id, expiryDate, dateKind, addedAt, remaining from batches
+        where itemId ${match} and remaining > 0 and not deleted`,
+      [value],
+    ).then(byItem),
   ]);
-  const shelf = item && { item, stock: inUseOrder(stock) };
-  return shelf && isVisible(shelf) ? shelf : null;
+  return items.map(item => ({ item, stock: inUseOrder(stock.get(item.id) ?? []) }));
+}
+
+export async function selectShelf(sql: Sql, itemId: string): Promise<Shelf | null> {
+  return (await selectShelves(sql, '= ?', itemId)).find(isVisible) ?? null;
 }
 
 export type Remainder = [itemId: string, batchId: string, remaining: number];
@@ -96,6 +99,11 @@ export async function storeListings(sql: Sql, shelves: readonly Shelf[]): Promis
   if (hidden.length > 0) {
     await sql(`delete from listings where id ${IN_LIST}`, [JSON.stringify(hidden)]);
   }
+}
+
+/** Rebuilds these items' listings after a write that left their remainders right. */
+export async function relistItems(sql: Sql, itemIds: readonly string[]): Promise<void> {
+  await storeListings(sql, await selectShelves(sql, IN_LIST, JSON.stringify(itemIds)));
 }
 
 type OfItem<Row> = Row & { itemId: string };

@@ -61,12 +61,16 @@ const LOCAL = [
 ];
 
 // Lists read only these tables. `listings` has one row per visible item; triggers keep the rest.
+// `shown` is the row as a list gets it: one JSON text parses faster than a driver builds rows.
 const LISTS = [
   `create table listings (
     slot integer primary key, id text not null unique, name text not null, folded text not null,
     unit text not null, categoryId text not null, locationId text not null, photoLocalUri text,
     total integer not null, low integer not null, earliest text not null,
-    due text not null, days text not null, barcodeKeys text not null
+    due text not null, days text not null, barcodeKeys text not null,
+    shown text as (json_object('id', id, 'name', name, 'unit', unit, 'categoryId', categoryId,
+      'locationId', locationId, 'photoLocalUri', photoLocalUri, 'total', total, 'low', low,
+      'due', due)) stored
   )`,
   'create index by_category on listings (categoryId, earliest, folded, locationId, low)',
   'create index by_location on listings (locationId, earliest, folded, categoryId, low)',

@@ -15,6 +15,9 @@ export async function readFormat(sql: Sql): Promise<number> {
   const [row] = await sql<{ user_version: number }>('pragma user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
+  if (version <= 0 && (await sql('select 1 from sqlite_schema limit 1')).length > 0) {
+    throw new Error('The database has tables but no format number.');
+  }
   return version;
 }
 

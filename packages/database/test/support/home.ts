@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import {
+  dayOf,
+  DEFAULT_CATEGORIES,
+  DEFAULT_LOCATIONS,
+  soonWindow,
+  toDecimal,
+  toThousandths,
+} from '@expiry/core';
+import { plusDays } from '@expiry/core/test/support';
+
+import {
+  addBatch,
+  addItem,
+  Database,
+  logUse,
+  readCounts,
+  readInventory,
+  readItemDetail,
+  readShelf,
+} from '../../src';
+import { connectFile } from '../../src/node';
+import { selectRecords, storeRecords } from '../../src/records';
+import { replayItems } from '../../src/summaries';
+
+export const [FOOD, MEDICINE, HOUSEHOLD] = DEFAULT_CATEGORIES.map(({ id }) => id);
+export const [PANTRY, FRIDGE] = DEFAULT_LOCATIONS.map(({ id }) => id);
+export const ENGLISH = { translate: name => name, compare: new Intl.Collator('en').compare };
+export const EVERY_ROW = { start: 0, end: 100_000 };
+
+export const itemFields = fields => ({
+  name: 'Rice',
+  unit: 'pcs',
+  categoryId: FOOD,
+  locationId: PANTRY,
+  lowStockThreshold: null,
+  barcode: null,
+  photoRemoteId: null,
+  notes: '',
+  ...fields,
+});
+
+export function scratchFile(context) {
+  const folder = mkdtempSync(join(tmpdir(), 'expiry-test-'));
+  context.after(() => rmSync(folder, { recursive: true }));
+  return join(folder, 'inventory.db');
+}
+
+/** A device with a clock that the test moves. Quantities are decimals, expiries days from today. */
+export class Home {
+  now = new Date(2027, 4, 10, 12).getTime();
+  database;
+
+  static async open(connection = connectFile(':memory:')) {
+    const home = new Home();
+    home.database = await Database.open(connection, () => home.now);
+    return home;
+  }
+
+  get today() {
+    return dayOf(this.now);
+  }
+
+  view(options) {
+    const window = soonWindow(this.today, 7);
+    return { window, naming: ENGLISH, scope: null, groupBy: 'category', ...options };
+  }
+
+  batch(quantity, days = null, dateKind = 'best_before') {
+    const expiryDate = days === null ? null : plusDays(this.today, days);
+    return { quantity: toThousandths(quantity), expiryDate, dateKind };
+  }
+
+  /** Each batch is `[quantity, days, dateKind]`. Gives the item's id. */
+  async add(fields, first = [1], ...later) {
+    const id = await addItem(this.database, itemFields(fields), this.batch(...first));
+    for (const batch of later) await addBatch(this.database, id, this.batch(...batch));
+    return id;
+  }
+
+  use(itemId, quantity, choice) {
+    return logUse(this.database, itemId, toThousandths(quantity), choice);
+  }
+
+  async batchIds(itemId) {
+    return (await readShelf(this.database, itemId)).stock.map(({ id }) => id);
+  }
+
+  /** What remains of each batch in use order, or undefined for a hidden item. */
+  async left(itemId) {
+    const shelf = await readShelf(this.database, itemId);
+    return shelf?.stock.map(({ remaining }) => toDecimal(remaining));
+  }
+
+  detail(itemId, historyLength = 20) {
+    const query = { itemId, today: this.today, naming: ENGLISH, historyLength };
+    return readItemDetail(this.database, query);
+  }
+
+  list({ filter = 'all', search = '', range = EVERY_ROW, ...view } = {}) {
+    return readInventory(this.database, { view: this.view(view), filter, search }, range);
+  }
+
+  async names(query) {
+    return (await this.list(query)).rows.map(({ name }) => name);
+  }
+
+  counts() {
+    return readCounts(this.database, this.view().window);
+  }
+
+  sql(statement, values) {
+    return this.database.read(sql => sql(statement, values));
+  }
+
+  records(table) {
+    return this.database.read(sql => selectRecords(sql, table, 'order by updatedAt, id'));
+  }
+
+  /** Stores a record as if another device had just written it. Gives its id. */
+  receive(table, fields) {
+    return this.database.write(async ({ sql, stamp }) => {
+      const updatedAt = stamp();
+      const record = { id: randomUUID(), updatedAt, addedAt: updatedAt, deleted: false, ...fields };
+      await storeRecords(sql, table, [record]);
+      await replayItems(sql, [record.itemId ?? record.id]);
+      return record.id;
+    }, 'sync');
+  }
+}
