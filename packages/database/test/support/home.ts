@@ -78,8 +78,12 @@ export class Home {
   /** Each batch is `[quantity, days, dateKind]`. Gives the item's id. */
   async add(fields, first = [1], ...later) {
     const id = await addItem(this.database, itemFields(fields), this.batch(...first));
-    for (const batch of later) await addBatch(this.database, id, this.batch(...batch));
+    for (const batch of later) await this.addBatch(id, ...batch);
     return id;
+  }
+
+  addBatch(itemId, ...batch) {
+    return addBatch(this.database, itemId, this.batch(...batch));
   }
 
   use(itemId, quantity, choice) {
