@@ -102,13 +102,18 @@ export class Engine {
 
   private async syncRecords(context: Context): Promise<Outcome> {
     const { database, now, board } = this.options;
+    const merge = async () => {
+      if (await mergeInbox(context)) this.shouldCheckPhotos = true;
+    };
+    // What an earlier owner pulled must be merged before it can be queued for this one.
+    await merge();
     try {
       await finishRequeue(context);
       await pushQueue(context);
       await pullPages(context);
     } finally {
       // What arrived before a failure is shown too.
-      if (!this.isHalted && (await mergeInbox(context))) this.shouldCheckPhotos = true;
+      if (!this.isHalted) await merge();
     }
     const lastSyncAt = new Date(now()).toISOString();
     await storeLastSync(database, lastSyncAt);

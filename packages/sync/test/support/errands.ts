@@ -1,0 +1,60 @@
+import { ONE, PLACE_KINDS } from '@expiry/core';
+import * as store from '@expiry/database';
+
+import { batchFields, itemFields, naming, query } from './goods';
+
+export interface LoggedUse {
+  actionId: string;
+  amount: number;
+}
+
+/** Does one random thing that a user can do. Gives the use, if it logged one. */
+export async function runErrand(
+  database: store.Database,
+  random: (below: number) => number,
+): Promise<LoggedUse | undefined> {
+  const pick = <T>(choices: readonly T[]) => choices[random(choices.length)]!;
+  const someDay = () => pick([null, '2090-01-01', '2090-06-01', '2091-01-01']);
+  const someBatch = () => batchFields(1 + random(6), someDay());
+  const listed = await query(database, 'select id from listings order by id');
+  if (listed.length === 0 || random(14) === 0) {
+    return void (await store.addItem(database, itemFields(`Item ${random(99)}`), someBatch()));
+  }
+
+  const itemId = pick(listed).id;
+  const batch = pick((await store.readShelf(database, itemId))!.stock);
+  const kind = pick(PLACE_KINDS);
+  const places = (await store.readPlaces(database, naming))[kind];
+  const [place, otherPlace] = [pick(places), pick(places)];
+  const action = pick(
+    await query(
+      database,
+      `select actionId from usageEvents where itemId = '${itemId}' and reverses is null order by id`,
+    ),
+  );
+
+  if (batch && random(5) < 2) {
+    const amount = (1 + random(3)) * ONE;
+    const outcome = await store.logUse(database, itemId, amount);
+    return outcome.status === 'used' ? { actionId: outcome.actionId, amount } : undefined;
+  }
+  const name = `Name ${random(4)}`;
+  await pick<() => unknown>([
+    () => store.addBatch(database, itemId, someBatch()),
+    () => store.addBatch(database, itemId, someBatch()),
+    () => store.editItem(database, itemId, { name }),
+    () => store.editItem(database, itemId, { [`${kind}Id`]: place.id }),
+    () => store.deleteItem(database, itemId),
+    () => batch && store.correctBatch(database, itemId, batch.id, { quantity: random(6) * ONE }),
+    () => batch && store.correctBatch(database, itemId, batch.id, { expiryDate: someDay() }),
+    () => batch && store.removeBatches(database, itemId, [batch.id], 'discarded'),
+    () => action && store.undoAction(database, itemId, action.actionId),
+    () => action && store.undoAction(database, itemId, action.actionId),
+    () => store.savePlace(database, kind, { name, symbol: 'other' }),
+    () => store.savePlace(database, kind, { ...place, name }),
+    () =>
+      place !== otherPlace &&
+      places.length > 2 &&
+      store.deletePlace(database, kind, place.ids, otherPlace.id),
+  ])();
+}
