@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { copyFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+import { findByBarcode, readKeptPhotos, undoAction } from '../src';
+import { readFormat } from '../src/migrations';
+import { connectFile } from '../src/node';
+import { Home, scratchFile } from './support/home';
+import { assertSound } from './support/soundness';
+
+// The fixtures were written at noon in this zone.
+process.env.TZ = 'UTC';
+const PHOTO = '00000000-0000-4000-8000-00000000f070';
+const SCHEMA = 'select name, sql from sqlite_schema order by name';
+
+const fresh = await Home.open();
+const currentFormat = await fresh.database.read(readFormat);
+
+async function openFixture(context, format) {
+  const file = scratchFile(context);
+  copyFileSync(new URL(`fixtures/format-${format}.db`, import.meta.url), file);
+  return Home.open(connectFile(file));
+}
+
+for (let format = 1; format <= currentFormat; format++) {
+  test(`format ${format} migrates to the schema of a new install`, async t => {
+    const home = await openFixture(t, format);
+    assert.deepEqual(await home.sql(SCHEMA), await fresh.sql(SCHEMA));
+    await home.database.close();
+  });
+
+  test(`format ${format} keeps its contents and takes new writes`, async t => {
+    const home = await openFixture(t, format);
+    const { rows, overview } = await home.list();
+    assert.deepEqual(
+      rows.map(({ name, total }) => `${name} ${total}`),
+      ['Crème fraîche 4750', 'Salt 0', 'Ibuprofen 9999999999'],
+    );
+    assert.deepEqual(overview.counts, { all: 3, expired: 1, soon: 1, low: 1 });
+    assert.deepEqual(
+      overview.places.category.map(({ name }) => name),
+      ['Groceries', 'Medicine'],
+    );
+
+    const { id } = await findByBarcode(home.database, '4006381333931');
+    const { item, stock, usage, history, places } = await home.detail(id);
+    assert.deepEqual(
+      [item.unit, item.lowStockThreshold, item.notes, item.photoLocalUri],
+      ['kg', 5000, 'Top shelf\n冷蔵', PHOTO],
+    );
+    assert.equal(places.location.find(place => place.id === item.locationId).name, 'Cellar');
+    assert.deepEqual(
+      stock.map(({ remaining, expiryDate, dateKind }) => `${remaining} ${expiryDate} ${dateKind}`),
+      ['4000 2027-05-16 use_by', '750 null best_before'],
+    );
+    assert.deepEqual(usage, { recent: 3000, uses: 2, firstUseDay: '2027-05-10' });
+    assert.deepEqual(
+      history.slice(0, 5).map(({ state, lines }) => `${state} ${lines.map(({ kind }) => kind)}`),
+      [
+        'undoable discarded',
+        'undoable adjusted',
+        'undone used',
+        'undoable used,used',
+        'added added',
+      ],
+    );
+    assert.deepEqual(await readKeptPhotos(home.database), new Set([PHOTO]));
+    await assertSound(home);
+
+    await undoAction(home.database, id, history[3].id);
+    await home.use(id, 1);
+    assert.deepEqual(await home.left(id), [1, 5, 0.75]);
+    await assertSound(home);
+    await home.database.close();
+  });
+}
