@@ -22,6 +22,9 @@ export interface Writer {
   put<T extends Table>(table: T, records: ReadonlyArray<RecordOf<T>>): Promise<void>;
 }
 
+type Work<T> = (writer: Writer) => Promise<T>;
+type OriginOf<T> = WriteOrigin | ((result: T) => WriteOrigin);
+
 interface StampClock {
   highestStamp: number;
   clockOffset: number;
@@ -66,30 +69,40 @@ export class Database {
   }
 
   /** The one write path: everything that `work` does commits together, or none of it does. */
-  write<T>(
-    work: (writer: Writer) => Promise<T>,
-    origin: WriteOrigin | ((result: T) => WriteOrigin) = 'user',
-  ): Promise<T> {
+  write<T>(work: Work<T>, origin: OriginOf<T> = 'user'): Promise<T> {
+    return this.read(sql => this.commit(sql, work, origin));
+  }
+
+  /**
+   * A write that does not wait for the disk, for work that sync would simply do again. A power cut
+   * may undo it, but only whole, and not once an ordinary write has followed.
+   */
+  writeRepeatable<T>(work: Work<T>, origin: OriginOf<T>): Promise<T> {
     return this.read(async sql => {
-      const clock = { ...this.clock };
-      const result = await inTransaction(sql, async () => {
-        const outcome = await work(createWriter(sql, new Date(this.now()), clock));
-        const { highestStamp, clockOffset } = clock;
-        if (highestStamp !== this.clock.highestStamp || clockOffset !== this.clock.clockOffset) {
-          await sql('update device set highestStamp = ?, clockOffset = ?', [
-            highestStamp,
-            clockOffset,
-          ]);
-        }
-        return outcome;
-      });
-      this.clock = clock;
-      const cause = typeof origin === 'function' ? origin(result) : origin;
-      if (cause !== 'bookkeeping') this.revision++;
-      // A listener that throws must not make a committed write look failed.
-      this.listeners.forEach(listener => void Promise.resolve(cause).then(listener));
-      return result;
+      await sql('pragma synchronous = normal');
+      return this.commit(sql, work, origin).finally(() => sql('pragma synchronous = full'));
     });
+  }
+
+  private async commit<T>(sql: Sql, work: Work<T>, origin: OriginOf<T>): Promise<T> {
+    const clock = { ...this.clock };
+    const result = await inTransaction(sql, async () => {
+      const outcome = await work(createWriter(sql, new Date(this.now()), clock));
+      const { highestStamp, clockOffset } = clock;
+      if (highestStamp !== this.clock.highestStamp || clockOffset !== this.clock.clockOffset) {
+        await sql('update device set highestStamp = ?, clockOffset = ?', [
+          highestStamp,
+          clockOffset,
+        ]);
+      }
+      return outcome;
+    });
+    this.clock = clock;
+    const cause = typeof origin === 'function' ? origin(result) : origin;
+    if (cause !== 'bookkeeping') this.revision++;
+    // A listener that throws must not make a committed write look failed.
+    this.listeners.forEach(listener => void Promise.resolve(cause).then(listener));
+    return result;
   }
 
   /** Calls back after each commit. */

@@ -70,6 +70,13 @@ test('an empty pull and the echo of a push do not refresh the screens', async t 
   assert.deepEqual(revisions(), [ofA, ofB + 1]);
 });
 
+test("sync's own writes leave the user's waiting for the disk", async t => {
+  const [a] = await openHousehold(t, 1);
+  const FULL = 2;
+  await assert.rejects(a.database.writeRepeatable(({ sql }) => sql('not sql'), 'bookkeeping'));
+  assert.deepEqual(await a.query('pragma synchronous'), [{ synchronous: FULL }]);
+});
+
 test('an unreadable record is kept and shown, and the rest arrive', async t => {
   const [a, b] = await openHousehold(t);
   const rice = await a.add('Rice');

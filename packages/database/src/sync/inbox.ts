@@ -69,7 +69,7 @@ export function savePage(
   database: Database,
   page: Arrivals & { cursor: string; clockOffset: number },
 ): Promise<void> {
-  return database.write(async writer => {
+  return database.writeRepeatable(async writer => {
     await receive(writer, page);
     await writer.sql('update device set cursor = ?', [page.cursor]);
     writer.setClockOffset(page.clockOffset);
@@ -81,7 +81,7 @@ export function rereadChanges(
   database: Database,
   read: (changes: unknown[]) => Arrivals,
 ): Promise<void> {
-  return database.write(async writer => {
+  return database.writeRepeatable(async writer => {
     const kept = await writer.sql<{ change: string }>('select change from unreadableChanges');
     await receive(writer, read(kept.map(({ change }): unknown => JSON.parse(change))));
   }, 'bookkeeping');

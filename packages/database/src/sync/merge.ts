@@ -63,7 +63,7 @@ export interface MergeStep {
 
 /** Merges a few whole items, so each is replayed once and none is ever shown half updated. */
 export function mergeSome(database: Database): Promise<MergeStep> {
-  return database.write(
+  return database.writeRepeatable(
     async ({ sql }) => {
       const groups = await takeFromInbox(sql);
       const changed = new Set<string>();

@@ -18,7 +18,7 @@ export async function readOwner(database: Database) {
 }
 
 export function storeLastSync(database: Database, lastSyncAt: string): Promise<unknown> {
-  return database.write(
+  return database.writeRepeatable(
     ({ sql }) => sql('update device set lastSyncAt = ?', [lastSyncAt]),
     'bookkeeping',
   );

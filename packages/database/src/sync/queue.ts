@@ -38,7 +38,7 @@ export function settleQueueHead(
   const parked = sent
     .filter(({ recordId }) => reasons.has(recordId))
     .map(({ id, recordId }) => [id, reasons.get(recordId)]);
-  return database.write(async ({ sql }) => {
+  return database.writeRepeatable(async ({ sql }) => {
     await sql(`delete from pendingChanges where parkedReason is not null and recordId ${IN_LIST}`, [
       JSON.stringify(sent.map(({ recordId }) => recordId)),
     ]);
@@ -52,7 +52,7 @@ export function settleQueueHead(
 }
 
 export function countFailedPush(database: Database, lastId: number): Promise<unknown> {
-  return database.write(
+  return database.writeRepeatable(
     ({ sql }) =>
       sql(
         'update pendingChanges set attempts = attempts + 1 where id <= ? and parkedReason is null',
@@ -64,7 +64,7 @@ export function countFailedPush(database: Database, lastId: number): Promise<unk
 
 /** Queues each parked record as it is now, so that a later entry is never an older version. */
 export function unparkAll(database: Database): Promise<void> {
-  return database.write(async ({ sql }) => {
+  return database.writeRepeatable(async ({ sql }) => {
     const groups = await sql<{ tableName: Table; ids: string; itemIds: string }>(
       `select tableName, json_group_array(recordId) as ids,
           json_group_array(payload ->> 'itemId') as itemIds

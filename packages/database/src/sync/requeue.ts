@@ -24,7 +24,7 @@ export async function restartQueue(sql: Sql): Promise<void> {
 
 /** One short step, which survives a restart. Gives how many records it queued, or null when done. */
 export function requeueSome(database: Database): Promise<number | null> {
-  return database.write(async ({ sql }) => {
+  return database.writeRepeatable(async ({ sql }) => {
     const [device] = await sql<{ requeueFrom: string | null }>('select requeueFrom from device');
     if (!device?.requeueFrom) return null;
     const [table, subjectId, id] = JSON.parse(device.requeueFrom) as Position;
