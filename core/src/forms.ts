@@ -1,5 +1,13 @@
 import type { Day } from './calendar';
-import { readBarcode, readDate, readQuantity, sameNameKey, tidyText } from './input';
+import {
+  type BarcodeType,
+  readBarcode,
+  readDate,
+  readQuantity,
+  sameNameKey,
+  tidyText,
+  writeQuantity,
+} from './input';
 import type { Place } from './places';
 import { SOON_DAYS_RANGE } from './preferences';
 import { MAX_QUANTITY, ONE, type Thousandths } from './quantity';
@@ -82,8 +90,8 @@ export function checkExpiry(text: string, locale: string, today: Day): Checked<D
     : refuse({ code: read.problem });
 }
 
-export function checkBarcode(text: string): Checked<string | null> {
-  const read = readBarcode(text);
+export function checkBarcode(text: string, type?: BarcodeType): Checked<string | null> {
+  const read = readBarcode(text, type);
   if (read.ok) return accept(read.value);
   return read.problem === 'tooLong'
     ? refuse({ code: 'tooLong', limit: TEXT_LIMITS.barcode })
@@ -155,4 +163,30 @@ export function checkItemDraft(
     photoRemoteId: accept(draft.photoRemoteId),
     notes: checkLength(notes, TEXT_LIMITS.notes),
   });
+}
+
+/** The draft that checks back to the same fields. */
+export function draftOf(item: ItemFields, locale: string): ItemDraft {
+  const { name, unit, categoryId, locationId, lowStockThreshold, photoRemoteId, notes } = item;
+  return {
+    name,
+    categoryId,
+    locationId,
+    photoRemoteId,
+    notes,
+    unit: unit === DEFAULT_UNIT ? '' : unit,
+    lowStockThreshold: lowStockThreshold === null ? '' : writeQuantity(lowStockThreshold, locale),
+    barcode: item.barcode ?? '',
+  };
+}
+
+/** The fields of `after` that differ from `before`, or null if none does. */
+export function changesBetween<Fields extends object>(
+  before: NoInfer<Fields>,
+  after: Fields,
+): Partial<Fields> | null {
+  const changed = Object.entries(after).filter(
+    ([key, value]) => before[key as keyof Fields] !== value,
+  );
+  return changed.length > 0 ? (Object.fromEntries(changed) as Partial<Fields>) : null;
 }

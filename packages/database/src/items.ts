@@ -64,3 +64,19 @@ export function deleteItem(database: Database, itemId: string): Promise<void> {
     );
   });
 }
+
+/** Adds a batch. An item that has no barcode also takes the one that came with it. */
+export function restockItem(
+  database: Database,
+  itemId: string,
+  batch: BatchFields,
+  barcode: string | null,
+): Promise<string> {
+  return database.write(async writer => {
+    const before = recordOf(await requireShelf(writer, itemId));
+    if (barcode !== null && before.barcode === null) {
+      await putItem(writer, { ...before, barcode }, before);
+    }
+    return putBatch(writer, itemId, batch);
+  });
+}

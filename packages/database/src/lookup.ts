@@ -27,7 +27,9 @@ export function findByBarcode(database: Database, text: string, type?: BarcodeTy
   return database.read(sql => selectBarcodeOwner(sql, text, '', type));
 }
 
-export type Namesake = Pick<Item, 'id' | 'name' | 'unit' | 'locationId'> & { total: number };
+export type Namesake = Pick<Item, 'id' | 'name' | 'unit' | 'categoryId' | 'locationId'> & {
+  total: number;
+};
 
 const MOST_NAMESAKES = 3;
 
@@ -35,7 +37,7 @@ const MOST_NAMESAKES = 3;
 export function findByName(database: Database, name: string): Promise<Namesake[]> {
   return database.read(sql =>
     sql<Namesake>(
-      `select id, name, unit, locationId, total from listings indexed by by_earliest
+      `select id, name, unit, categoryId, locationId, total from listings indexed by by_earliest
         where folded = ? limit ${MOST_NAMESAKES}`,
       [foldForSearch(name)],
     ),

@@ -11,7 +11,10 @@ export function releaseUnusedPhotos(database: Database): Promise<string[]> {
   }, 'bookkeeping');
 }
 
+/** Every photo that an item names, whether or not its download has finished. */
 export async function readKeptPhotos(database: Database): Promise<Set<string>> {
-  const photos = await database.read(sql => sql<{ id: string }>('select id from photos'));
+  const photos = await database.read(sql =>
+    sql<{ id: string }>('select photoRemoteId as id from items where photoRemoteId is not null'),
+  );
   return new Set(photos.map(({ id }) => id));
 }

@@ -1,0 +1,1 @@
+export { openConnection as connectDatabase } from './database-connection';

@@ -1,0 +1,3 @@
+export function showLanguage(language: string): void {
+  document.documentElement.lang = language;
+}

@@ -1,0 +1,39 @@
+import { useSyncExternalStore } from 'react';
+
+import { Button } from '../components/Button';
+import { Sheet, SheetButtons } from '../components/Sheet';
+import { createSignal } from '../store/signal';
+import type { Question } from './question-types';
+
+type Pending = Question<unknown> & { resolve(value: unknown): void };
+
+const questions = createSignal<Pending[]>([]);
+
+export function ask<const Value>(question: Question<Value>): Promise<Value | null> {
+  return new Promise(resolve => questions.set([...questions.get(), { ...question, resolve }]));
+}
+
+/** Stands in for the system's dialog, which react-native-web lacks. */
+export function QuestionHost() {
+  const [question, ...waiting] = useSyncExternalStore(questions.subscribe, questions.get);
+  if (!question) return null;
+  const answer = (value: unknown) => {
+    questions.set(waiting);
+    question.resolve(value);
+  };
+  return (
+    <Sheet title={question.title} message={question.message} onClose={() => answer(null)}>
+      <SheetButtons>
+        {question.answers.map(({ value, label, destructive }) => (
+          <Button
+            key={label}
+            label={label}
+            look={destructive ? 'destructive' : 'tinted'}
+            onPress={() => answer(value)}
+          />
+        ))}
+        <Button label={question.dismissLabel} look="plain" onPress={() => answer(null)} />
+      </SheetButtons>
+    </Sheet>
+  );
+}

@@ -1,0 +1,4 @@
+/** The page's database worker remembers a failure, so only a reload starts over. */
+export function restart(): void {
+  location.reload();
+}

@@ -1,0 +1,6 @@
+// Styles are in pixels, which ignore the browser's font size setting unless they are scaled.
+const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+
+export const textSize = (points: number): number => points * scale;
+
+export const useRoomForText = (): number => document.documentElement.clientHeight / scale;

@@ -1,0 +1,145 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FAB } from 'react-native-paper';
+
+import { type Filter, placeWithId } from '@expiry/core';
+import { type List, readInventory, type Scope } from '@expiry/database';
+
+import { IconButton, TextButton } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Page } from '../../components/Page';
+import { useRoomForText } from '../../device/text-size';
+import { useWording } from '../../locales/wording';
+import type { PushNavigation, PushProps } from '../../navigation/routes';
+import { useAppSelector, useSetPreferences } from '../../store/state';
+import { usePlaces, useSoonWindow } from '../../store/use-query';
+import { MARGIN, MATERIAL } from '../../theme';
+import { NoMatches, NothingTracked } from './EmptyInventory';
+import { FilterChips } from './FilterChips';
+import { ItemList } from './ItemList';
+import { SearchField } from './SearchField';
+import { SyncLine } from './SyncLine';
+import { type ListReader, usePagedList } from './use-paged-list';
+
+const OTHER_KIND = { category: 'location', location: 'category' } as const;
+
+// On a shorter screen, or with larger text, pinned controls would leave too few rows in view.
+const ROOM_TO_PIN_CONTROLS = 560;
+
+export function InventoryScreen() {
+  return <Inventory scope={null} />;
+}
+
+/** The inventory of one category or location. */
+export function PlaceScreen({ navigation, route }: PushProps<'Place'>) {
+  const { kind, placeId } = route.params;
+  const place = placeWithId(usePlaces()?.[kind] ?? [], placeId);
+  const ids = place?.ids.join() ?? placeId;
+  const scope = useMemo(() => ({ kind, ids: ids.split(',') }), [kind, ids]);
+  return <Inventory scope={scope} placeName={place?.name ?? ''} onBack={navigation.goBack} />;
+}
+
+interface Props {
+  scope: Scope | null;
+  placeName?: string;
+  onBack?(): void;
+}
+
+function Inventory({ scope, placeName, onBack }: Props) {
+  const navigation = useNavigation<PushNavigation>();
+  const { t, naming } = useWording();
+  const window = useSoonWindow();
+  const setPreferences = useSetPreferences();
+  const chosenGrouping = useAppSelector(state => state.preferences.groupBy);
+  const groupBy = scope ? OTHER_KIND[scope.kind] : chosenGrouping;
+  const pinned = useRoomForText() >= ROOM_TO_PIN_CONTROLS;
+  const [filter, setFilter] = useState<Filter>('all');
+  const [typed, setTyped] = useState('');
+  const search = typed.trim();
+
+  const view = useMemo(
+    () => ({ window, naming, scope, groupBy }),
+    [window, naming, scope, groupBy],
+  );
+  const previous = useRef<List>(undefined);
+  const read = useCallback<ListReader>(
+    async (database, range) => {
+      const query = { view, filter, search };
+      return (previous.current = await readInventory(database, query, range, previous.current));
+    },
+    [view, filter, search],
+  );
+  const paged = usePagedList(read, [groupBy, filter, search].join());
+  const counts = paged.list?.overview.counts;
+
+  const add = () =>
+    navigation.navigate('AddItem', scope ? { [`${scope.kind}Id`]: scope.ids[0] } : {});
+  const scan = () => navigation.navigate('Scanner');
+  function showAll() {
+    setFilter('all');
+    setTyped('');
+  }
+
+  const controls = counts && counts.all > 0 && (
+    <View style={styles.controls}>
+      <View style={styles.searchLine}>
+        <SearchField value={typed} onChange={setTyped} />
+        {!scope && (
+          <TextButton
+            icon="swap-vertical"
+            label={t(`inventory.groupBy.${groupBy}`)}
+            onPress={() => setPreferences({ groupBy: OTHER_KIND[groupBy] })}
+          />
+        )}
+      </View>
+      <FilterChips {...counts} filter={filter} onChange={setFilter} />
+    </View>
+  );
+
+  return (
+    <Page
+      title={placeName ?? t('tabs.inventory')}
+      onBack={onBack}
+      actions={
+        controls && (
+          <IconButton icon="barcode-scan" label={t('actions.scanBarcode')} onPress={scan} />
+        )
+      }
+    >
+      {pinned && controls}
+      <View style={styles.list}>
+        <ItemList
+          {...paged}
+          rowsName={OTHER_KIND[groupBy]}
+          titleOf={section => section.name ?? t('inventory.unplaced')}
+          header={(!pinned && controls) || undefined}
+          empty={
+            controls ? (
+              <NoMatches filter={filter} search={search} window={window} onShowAll={showAll} />
+            ) : (
+              <NothingTracked placeName={placeName} onAdd={add} onScan={scan} />
+            )
+          }
+        />
+        <FAB
+          icon={plus}
+          mode="flat"
+          accessibilityLabel={t('actions.addItem')}
+          onPress={add}
+          style={styles.add}
+        />
+      </View>
+      <SyncLine />
+    </Page>
+  );
+}
+
+const plus = () => <Icon name="plus" tone="onAccent" size={24} />;
+
+const styles = StyleSheet.create({
+  controls: { gap: 8, paddingTop: 2, paddingBottom: 8 },
+  searchLine: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: MARGIN, columnGap: 2 },
+  list: { flex: 1 },
+  add: { position: 'absolute', right: MARGIN, bottom: MARGIN, borderRadius: MATERIAL ? 16 : 28 },
+});

@@ -1,0 +1,126 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
+
+import { type Due, type Filter, matchOf, type SoonWindow, statusOf, toDecimal } from '@expiry/core';
+import { dueOf, type Listing } from '@expiry/database';
+
+import { Badge } from '../../components/Badge';
+import { type Glyph, IconTile } from '../../components/IconTile';
+import { Pill } from '../../components/Pill';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { useWording, type Wording } from '../../locales/wording';
+import { MARGIN, TEXT_INSET, TILE } from '../../theme';
+import { ExpiryBadge } from '../item/ExpiryBadge';
+import { datingOf } from '../item/stock-words';
+import type { Stocked } from '../item/use-stock-actions';
+
+export interface RowActions {
+  open(item: Stocked): void;
+  takeOne(item: Stocked): void;
+  offerToTakeOne(item: Stocked): void;
+}
+
+interface Props extends Listing {
+  glyph: Glyph;
+  /** The category or location that the heading above does not already name. */
+  placeName: string | undefined;
+  filter: Filter;
+  window: SoonWindow;
+  actions: RowActions;
+}
+
+export const TYPICAL_ROW_HEIGHT = 78;
+
+function matchText({ filter, window, total }: Props, due: Due[], wording: Wording) {
+  const { t, amount, day, distance } = wording;
+  const match = filter === 'expired' || filter === 'soon' ? matchOf(due, filter, window) : null;
+  if (!match) return null;
+  const part = { count: toDecimal(match.amount), amount: amount(match.amount) };
+  if (filter === 'expired') {
+    return t('inventory.partExpired', { amount: part.amount, total: amount(total) });
+  }
+  return match.firstDay === match.lastDay
+    ? t('inventory.partSoon', { ...part, distance: distance(match.firstDay) })
+    : t('inventory.partSoonBy', { ...part, date: day(match.lastDay) });
+}
+
+export const ItemRow = memo(function ItemRow(row: Props) {
+  const { name, total, window, actions } = row;
+  const wording = useWording();
+  const { t } = wording;
+  const longPress = useLongPressGesture({
+    enabled: total > 0,
+    onActivate: () => actions.offerToTakeOne(row),
+  });
+
+  const due = dueOf(row);
+  const [date, , kind] = due[0] ?? [];
+  const status = statusOf(date ?? null, window);
+  const match = matchText(row, due, wording);
+
+  return (
+    <View style={styles.row}>
+      <GestureDetector gesture={longPress} touchAction="pan-y">
+        <Tap feedback="highlight" onPress={() => actions.open(row)} style={styles.main}>
+          <IconTile glyph={row.glyph} photoId={row.photoLocalUri} />
+          <View style={styles.texts}>
+            <Text variant="item" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="note" tone="secondary">
+              <Text variant="note">{wording.quantity(total, row.unit)}</Text>
+              {row.placeName !== undefined && ` · ${row.placeName}`}
+              {match !== null && ` · ${match}`}
+            </Text>
+            {(date !== undefined || row.low === 1) && (
+              <View style={styles.badges}>
+                {date && kind && <ExpiryBadge date={date} kind={kind} window={window} />}
+                {date && kind && status !== 'ok' && (
+                  <Text variant="small" tone="secondary">
+                    {status === 'soon'
+                      ? datingOf({ expiryDate: date, dateKind: kind }, wording)
+                      : t(`dates.kinds.${kind}`)}
+                  </Text>
+                )}
+                {row.low === 1 && <Badge tone="accent" label={t('badges.low')} />}
+              </View>
+            )}
+          </View>
+        </Tap>
+      </GestureDetector>
+      <View style={styles.use}>
+        <Pill
+          label={t('use.one')}
+          name={t('use.oneOf', { name })}
+          disabled={total === 0}
+          onPress={() => actions.takeOne(row)}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: TEXT_INSET - MARGIN - TILE.row,
+    paddingLeft: MARGIN,
+    paddingRight: 6,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1, gap: 2 },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 3,
+    marginTop: 2,
+  },
+  use: { maxWidth: '32%', marginRight: 10 },
+});

@@ -1,0 +1,40 @@
+import { useCallback, useState } from 'react';
+
+import type { Database, List, Range } from '@expiry/database';
+
+import { useQuery } from '../../store/use-query';
+
+export type ListReader = (database: Database, range: Range) => Promise<List>;
+
+const PAGE = 25;
+const FIRST_RANGE: Range = { start: 0, end: 2 * PAGE };
+
+/**
+ * Holds only the rows around those in view, so that a refresh costs the same anywhere in a list of
+ * any length. A new `listKey` starts again from the top.
+ */
+export function usePagedList(read: ListReader, listKey: string) {
+  const [position, setPosition] = useState({ listKey, range: FIRST_RANGE });
+  const range = position.listKey === listKey ? position.range : FIRST_RANGE;
+
+  const list = useQuery(
+    useCallback(
+      async database => ({ ...(await read(database, range)), listKey }),
+      [read, range, listKey],
+    ),
+  );
+
+  function onRowsInView(first: number, last: number) {
+    if (list?.listKey !== listKey) return;
+    const start = Math.max(Math.floor(first / PAGE) - 1, 0) * PAGE;
+    const end = (Math.floor(last / PAGE) + 2) * PAGE;
+    if (start !== range.start || end !== range.end) setPosition({ listKey, range: { start, end } });
+  }
+
+  // Coming back to an earlier list must not return to where it was left.
+  if (position.listKey !== listKey) setPosition({ listKey, range: FIRST_RANGE });
+
+  return { list, onRowsInView };
+}
+
+export type PagedList = ReturnType<typeof usePagedList>;

@@ -1,0 +1,36 @@
+import { planReminders, type ReminderPreferences } from '@expiry/core';
+import { type Database, reminderSource } from '@expiry/database';
+
+import type { ReminderScheduler } from '../../device/types';
+import type { Wording } from '../../locales/wording';
+
+type Words = Pick<Wording, 't' | 'count'>;
+
+/** Gives the function that replaces the scheduled reminders. Its calls run one after another. */
+export function createRescheduler(database: Database, scheduler: ReminderScheduler) {
+  let turn = Promise.resolve();
+  let scheduled: string | null = null;
+
+  async function replace(preferences: ReminderPreferences, { t, count }: Words, anew: boolean) {
+    const plan = await planReminders(new Date(), preferences, reminderSource(database));
+    const reminders = plan.map(({ time, parts }, index) => {
+      const summary = parts
+        .map(part =>
+          t(`alerts.counts.${part.kind}`, { count: part.count, amount: count(part.count) }),
+        )
+        .join(t('use.separator'));
+      const body = index === plan.length - 1 ? t('reminders.last', { summary }) : summary;
+      return { time, body };
+    });
+    // Most writes change no count, and each reminder is a call into the system.
+    if (!anew && JSON.stringify(reminders) === scheduled) return;
+    scheduled = null;
+    await scheduler.cancelAll();
+    const heading = { title: t('app.name'), channelName: t('reminders.channel') };
+    for (const { time, body } of reminders) await scheduler.schedule(time, { ...heading, body });
+    scheduled = JSON.stringify(reminders);
+  }
+
+  return (preferences: ReminderPreferences, words: Words, anew = false): Promise<void> =>
+    (turn = turn.then(() => replace(preferences, words, anew)).catch(console.warn));
+}

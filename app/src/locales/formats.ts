@@ -1,0 +1,72 @@
+import type { TFunction } from 'i18next';
+
+import {
+  type Day,
+  dayOf,
+  DEFAULT_UNIT,
+  distanceTo,
+  type PlaceNaming,
+  type Thousandths,
+  toDecimal,
+} from '@expiry/core';
+
+/** Formatters are slow to build and to run on Hermes, so each is built on first use. */
+function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
+  let format: Intl.DateTimeFormat | undefined;
+  return (instant: Date) =>
+    (format ??= new Intl.DateTimeFormat(locale, { calendar: 'gregory', ...options })).format(
+      instant,
+    );
+}
+
+export function createFormats(t: TFunction, locale: string, today: Day) {
+  // A day is formatted in UTC, so that no time zone can move it.
+  function dayFormat(options: Intl.DateTimeFormatOptions) {
+    const format = dateFormat(locale, { ...options, timeZone: 'UTC' });
+    return (day: Day) => format(new Date(`${day}T12:00:00Z`));
+  }
+  const thisYear = dayFormat({ day: 'numeric', month: 'short' });
+  const otherYear = dayFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const clock = { hour: 'numeric', minute: '2-digit' } as const;
+  const localClock = dateFormat(locale, clock);
+  const utcClock = dateFormat(locale, { ...clock, timeZone: 'UTC' });
+  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+
+  const count = (value: number) => numbers.format(value);
+  const amount = (value: Thousandths) => count(toDecimal(value));
+  const unit = (name: string) => (name === DEFAULT_UNIT ? t('units.pieces') : name);
+  const day = (value: Day) =>
+    (value.slice(0, 4) === today.slice(0, 4) ? thisYear : otherYear)(value);
+
+  const naming: PlaceNaming = {
+    translate: name => t(`places.${name}`),
+    compare: new Intl.Collator(locale, { numeric: true }).compare,
+  };
+
+  return {
+    naming,
+    count,
+    amount,
+    unit,
+    day,
+    longDay: dayFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
+    month: dayFormat({ month: 'short' }),
+    /** `HH:mm` as the locale writes it. */
+    timeOfDay: (time: string) => utcClock(new Date(`2000-01-01T${time}:00Z`)),
+    quantity: (value: Thousandths, unitName: string) =>
+      t('units.quantity', { amount: amount(value), unit: unit(unitName) }),
+    moment(instant: string) {
+      const date = new Date(instant);
+      return t('dates.moment', { day: day(dayOf(date)), time: localClock(date) });
+    },
+    distance(value: Day): string {
+      const { unit: span, count: signed } = distanceTo(value, today);
+      if (signed === 0) return t('dates.today');
+      if (span === 'day' && signed === 1) return t('dates.tomorrow');
+      if (span === 'day' && signed === -1) return t('dates.yesterday');
+      return signed > 0
+        ? t(`dates.ahead.${span}`, { count: signed })
+        : t(`dates.ago.${span}`, { count: -signed });
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { EditPlaceScreen } from '../features/browse/EditPlaceScreen';
+import { AddItemScreen } from '../features/editor/AddItemScreen';
+import { AddBatchScreen, CorrectBatchScreen } from '../features/editor/BatchScreens';
+import { EditItemScreen } from '../features/editor/EditItemScreen';
+import { ScannerScreen } from '../features/scanner/ScannerScreen';
+import { WelcomeScreen } from '../features/welcome/WelcomeScreen';
+import { useAppSelector } from '../store/state';
+import { isDark, usePalette } from '../theme';
+import { guardScreen } from './guard-screen';
+import { rootNavigation, type RootRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Root = createNativeStackNavigator<RootRoutes>();
+
+export function Navigator() {
+  const welcomed = useAppSelector(state => state.preferences.welcomed);
+  const palette = usePalette();
+  const theme = useMemo(() => {
+    const base = isDark(palette) ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palette.page } };
+  }, [palette]);
+
+  return (
+    <NavigationContainer ref={rootNavigation} theme={theme} documentTitle={{ enabled: false }}>
+      <Root.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+        {welcomed ? (
+          <>
+            <Root.Screen name="Tabs" component={Tabs} />
+            <Root.Group screenOptions={{ presentation: 'modal' }}>
+              <Root.Screen name="AddItem" component={AddItemScreen} />
+              <Root.Screen name="EditItem" component={EditItemScreen} />
+              <Root.Screen name="AddBatch" component={AddBatchScreen} />
+              <Root.Screen name="CorrectBatch" component={CorrectBatchScreen} />
+              <Root.Screen name="EditPlace" component={EditPlaceScreen} />
+              <Root.Screen name="Scanner" component={ScannerScreen} />
+              <Root.Screen name="SignIn" component={WelcomeScreen} />
+            </Root.Group>
+          </>
+        ) : (
+          <Root.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

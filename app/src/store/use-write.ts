@@ -1,0 +1,32 @@
+import { useCallback } from 'react';
+
+import { type Database, DuplicateBarcodeError, GoneError } from '@expiry/database';
+
+import { useWording, type Wording } from '../locales/wording';
+import { tell } from './dialogs';
+import { useServices } from './services';
+
+function reasonFor(error: unknown, { t }: Wording): string {
+  if (error instanceof GoneError) return t('write.gone');
+  if (error instanceof DuplicateBarcodeError)
+    return t('editor.barcodeTaken', { name: error.owner.name });
+  console.warn(error);
+  return t('write.noSpace');
+}
+
+/** Runs a write. If that fails, it tells the user and gives null. */
+export function useWrite() {
+  const { database } = useServices();
+  const wording = useWording();
+  return useCallback(
+    async <Result>(write: (database: Database) => Promise<Result>) => {
+      try {
+        return { result: await write(database) };
+      } catch (error) {
+        await tell(wording, wording.t('write.failed'), reasonFor(error, wording));
+        return null;
+      }
+    },
+    [database, wording],
+  );
+}

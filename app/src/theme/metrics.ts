@@ -1,0 +1,35 @@
+import { Platform, type TextStyle } from 'react-native';
+
+import { textSize } from '../device/text-size';
+
+export const MATERIAL = Platform.OS === 'android';
+
+export const MARGIN = 16;
+export const RADIUS = 8;
+export const GROUP_GAP = 28;
+export const TARGET = 44;
+export const ROW_HEIGHT = 50;
+export const ROW_PADDING = 12;
+export const TILE = { row: 30, detail: 40 };
+/** Where a row's text starts after an icon tile. */
+export const TEXT_INSET = 60;
+
+const style = (size: number, fontWeight: TextStyle['fontWeight'] = '400'): TextStyle => ({
+  fontSize: textSize(size),
+  fontWeight,
+});
+
+export const TYPE = {
+  largeTitle: MATERIAL ? style(24, '500') : style(32, '700'),
+  title: style(20, '700'),
+  strong: style(17, '600'),
+  body: style(17),
+  item: style(16, '500'),
+  callout: style(15),
+  action: style(15, '600'),
+  note: style(13),
+  heading: { ...style(13), textTransform: 'uppercase' },
+  small: style(12),
+  badge: style(12, '600'),
+  tab: style(11, '500'),
+} satisfies Record<string, TextStyle>;

@@ -1,0 +1,56 @@
+/** Every text colour has a contrast of at least 4.5 on the fills that it is used with. */
+export const LIGHT = {
+  page: '#F2F2F6',
+  card: '#FFFFFF',
+  text: '#000000',
+  secondary: '#6C6C70',
+  separator: '#C7C7C9',
+  accent: '#1D63E0',
+  accentFill: '#E8F0FD',
+  onAccent: '#FFFFFF',
+  expired: '#C4231A',
+  expiredFill: '#FDE7E5',
+  soon: '#8A4B00',
+  soonFill: '#FFF0D6',
+  ok: '#5A5A5F',
+  okFill: '#ECECF0',
+  /** The search field and other controls that sit directly on the page. */
+  well: '#E4E4EA',
+  pressed: '#DCDCE2',
+  notice: '#26262A',
+  onNotice: '#FFFFFF',
+  noticeAction: '#9CC2FF',
+  scrim: '#00000066',
+  green: '#1E7F3C',
+  purple: '#8342C9',
+  teal: '#0B7C8C',
+};
+
+export type Palette = typeof LIGHT;
+export type Tone = keyof Palette;
+
+export const DARK: Palette = {
+  page: '#000000',
+  card: '#1C1C1E',
+  text: '#FFFFFF',
+  secondary: '#98989F',
+  separator: '#3E3E40',
+  accent: '#5B9BFF',
+  accentFill: '#172A47',
+  onAccent: '#000000',
+  expired: '#FF8A80',
+  expiredFill: '#44201E',
+  soon: '#FFB84D',
+  soonFill: '#3F2E12',
+  ok: '#B4B4BA',
+  okFill: '#323235',
+  well: '#1C1C1E',
+  pressed: '#3A3A3C',
+  notice: '#38383C',
+  onNotice: '#FFFFFF',
+  noticeAction: '#9CC2FF',
+  scrim: '#3A3A3CAA',
+  green: '#5FD07F',
+  purple: '#C79BFF',
+  teal: '#5AC8DA',
+};
