@@ -63,7 +63,7 @@ async function simulate(t, seed) {
   const weathers = device => [
     online,
     online,
-    offline,
+    online,
     offline,
     on('/sync/push', loseReply),
     on('/sync/pull', loseReply),
@@ -74,14 +74,21 @@ async function simulate(t, seed) {
     () => apiError(503),
   ];
 
+  const offlineUntil = new Map();
+  function syncInSomeWeather(device, step) {
+    const rules = step < offlineUntil.get(device) ? [offline] : weathers(device);
+    device.network.rule = rules[random(rules.length)];
+    return device.sync();
+  }
+
   await errand(devices[0]);
   await converge(...devices);
   for (let step = 0; step < STEPS; step++) {
     const device = devices[random(3)];
     const roll = random(20);
-    if (roll < 11) await errand(device);
-    else if (roll < 16) await device.sync();
-    else if (roll < 18) device.network.rule = weathers(device)[random(weathers(device).length)];
+    if (roll < 12) await errand(device);
+    else if (roll < 17) await syncInSomeWeather(device, step);
+    else if (roll < 18) offlineUntil.set(device, step + random(STEPS / 2));
     else if (roll < 19) device.clock.skew = random(6 * DAY_MS) - 3 * DAY_MS;
     else await device.launch();
   }

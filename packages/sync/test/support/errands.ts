@@ -1,4 +1,4 @@
-import { ONE, PLACE_KINDS } from '@expiry/core';
+import { ONE, PLACE_KINDS, totalOf } from '@expiry/core';
 import * as store from '@expiry/database';
 
 import { batchFields, itemFields, naming, query } from './goods';
@@ -17,12 +17,13 @@ export async function runErrand(
   const someDay = () => pick([null, '2090-01-01', '2090-06-01', '2091-01-01']);
   const someBatch = () => batchFields(1 + random(6), someDay());
   const listed = await query(database, 'select id from listings order by id');
-  if (listed.length === 0 || random(14) === 0) {
+  if (listed.length === 0 || random(30) === 0) {
     return void (await store.addItem(database, itemFields(`Item ${random(99)}`), someBatch()));
   }
 
   const itemId = pick(listed).id;
-  const batch = pick((await store.readShelf(database, itemId))!.stock);
+  const { stock } = (await store.readShelf(database, itemId))!;
+  const batch = pick(stock);
   const kind = pick(PLACE_KINDS);
   const places = (await store.readPlaces(database, naming))[kind];
   const [place, otherPlace] = [pick(places), pick(places)];
@@ -34,13 +35,14 @@ export async function runErrand(
   );
 
   if (batch && random(5) < 2) {
-    const amount = (1 + random(3)) * ONE;
+    // Large uses make devices overdraw a batch between them.
+    const amount = (1 + random(totalOf(stock) / ONE + 1)) * ONE;
     const outcome = await store.logUse(database, itemId, amount);
     return outcome.status === 'used' ? { actionId: outcome.actionId, amount } : undefined;
   }
+  if (!batch && random(2) === 0) return void (await store.addBatch(database, itemId, someBatch()));
   const name = `Name ${random(4)}`;
   await pick<() => unknown>([
-    () => store.addBatch(database, itemId, someBatch()),
     () => store.addBatch(database, itemId, someBatch()),
     () => store.editItem(database, itemId, { name }),
     () => store.editItem(database, itemId, { [`${kind}Id`]: place.id }),
