@@ -1,3 +1,5 @@
+import axios from 'axios';
+
 import {
   type Credentials,
   photoReplySchema,
@@ -6,7 +8,6 @@ import {
   pushReplySchema,
   sessionSchema,
 } from '@expiry/core';
-import axios from 'axios';
 
 // A timeout covers the whole transfer, so it allows for a slow mobile link.
 const TIMEOUT_MS = { account: 15_000, records: 60_000, photo: 120_000 };

@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { fromPayload, payloadSchemas, TABLES } from '@expiry/core';
 import type { Arrivals } from '@expiry/database/src/sync';
-import { z } from 'zod';
 
 const envelopeSchema = z.object({ table: z.enum(TABLES), payload: z.unknown() });
 const namedSchema = z.object({ recordId: z.string() });

@@ -9,10 +9,11 @@ import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
+import { buildSync } from 'esbuild';
+
 import { Database } from '@expiry/database';
 import { connectFile } from '@expiry/database/src/node';
 import { fillWithSample } from '@expiry/database/src/sample';
-import { buildSync } from 'esbuild';
 
 import { createSyncService } from '../src';
 import { contentsOf, query, seededRandom } from './support/goods';

@@ -18,12 +18,15 @@ const DAY_MS = 86_400_000;
 const HIGHEST_STAMP = `select max(updatedAt) as stamp from
   (${TABLES.map(table => `select updatedAt from ${table}`).join(' union all ')})`;
 
+const asStored = value => (typeof value === 'boolean' ? Number(value) : value);
+
 /** The latest version of each record ever written. On a tie the server's choice stands. */
 function survivors(journal, table, stored) {
   const latest = new Map();
+  const storedAs = record => stored[table].find(({ id }) => id === record.id);
   const isStored = record =>
     ['name', 'expiryDate', 'deleted', 'categoryId', 'locationId'].every(
-      field => stored[table].find(({ id }) => id === record.id)?.[field] == record[field],
+      field => storedAs(record)?.[field] === asStored(record[field]),
     );
   for (const { record } of journal.filter(entry => entry.table === table)) {
     const rivalStamp = latest.get(record.id)?.updatedAt ?? '';
@@ -33,7 +36,7 @@ function survivors(journal, table, stored) {
   }
   for (const record of latest.values()) {
     assert.ok(isStored(record), `${table} ${record.id} is not at its latest version`);
-    assert.equal(stored[table].find(({ id }) => id === record.id)?.updatedAt, record.updatedAt);
+    assert.equal(storedAs(record)?.updatedAt, record.updatedAt);
   }
   return [...latest.values()];
 }

@@ -25,11 +25,11 @@ export const naming = {
 };
 
 export const query = (database: Database, statement: string) =>
-  database.read(sql => sql<any>(statement));
+  database.read(sql => sql(statement));
 
 /** Everything that must be equal on two devices that are in sync. */
 export async function contentsOf(database: Database) {
-  const contents: Record<string, any[]> = {};
+  const contents = {};
   for (const table of [...TABLES, 'listings']) {
     const rows = await query(database, `select * from ${table} order by id`);
     contents[table] = rows.map(({ slot: _, ...row }) => row);

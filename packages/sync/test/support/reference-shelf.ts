@@ -2,11 +2,10 @@
  * The stock rules, written without the product's code: every piece is an object in a pile. It reads
  * the records as the devices wrote them, with whole quantities.
  */
-export function referenceTotals(items: any[], batches: any[], events: any[]) {
+export function referenceTotals(items, batches, events) {
   const totals: Record<string, number> = {};
-  const sortedBy = (rows: any[], key: (row: any) => string) =>
-    [...rows].sort((a, b) => (key(a) < key(b) ? -1 : 1));
-  const piecesOf = (batch: any, length: number) => Array.from({ length }, () => batch);
+  const sortedBy = (rows, key) => [...rows].sort((a, b) => (key(a) < key(b) ? -1 : 1));
+  const piecesOf = (batch, length: number) => Array.from({ length }, () => batch);
 
   for (const item of items) {
     const own = batches.filter(batch => batch.itemId === item.id);
