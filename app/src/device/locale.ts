@@ -6,7 +6,7 @@ export function deviceLanguageTags(): string[] {
 }
 
 export function deviceRegion(): string | undefined {
-  return getCountry() || undefined;
+  return getCountry();
 }
 
 export function deviceTimeZone(): string {

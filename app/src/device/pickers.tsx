@@ -1,7 +1,8 @@
-import { dayOf, localTime } from '@expiry/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+
+import { dayOf, localTime } from '@expiry/core';
 
 import type { PickerProps } from './types';
 

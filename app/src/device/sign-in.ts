@@ -1,7 +1,8 @@
-import type { Credentials } from '@expiry/core';
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin, isErrorWithCode } from '@react-native-google-signin/google-signin';
 import { Platform } from 'react-native';
+
+import type { Credentials } from '@expiry/core';
 
 import buildSettings from '../../build-settings.json';
 import type * as LocalSignIn from './local-sign-in';

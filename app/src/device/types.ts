@@ -1,6 +1,7 @@
-import type { Credentials, Provider } from '@expiry/core';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Credentials, Provider } from '@expiry/core';
 
 export interface SignInProvider {
   provider: Provider;
