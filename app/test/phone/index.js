@@ -35,9 +35,10 @@ export function newPhone(buildSettings = {}) {
 
   /** Starts a new JavaScript runtime; what the phone stores is kept. */
   function relaunch() {
+    // Read first, because clearing the timers also winds the fake clock back.
+    const now = Date.now();
     quitApp();
     jest.resetModules();
-    jest.useFakeTimers({ now: Date.now(), advanceTimers: 5, doNotFake: ['nextTick'] });
     jest.doMock('../../build-settings.json', () => ({
       serverUrl: '',
       googleWebClientId: '',
@@ -51,6 +52,8 @@ export function newPhone(buildSettings = {}) {
       part.onLaunch?.(reactNative);
     }
     const ui = require('@testing-library/react-native/pure');
+    // After the testing library has loaded, since loading it resets a fake clock.
+    jest.useFakeTimers({ now });
     quitApp = () => {
       ui.cleanup();
       jest.clearAllTimers();

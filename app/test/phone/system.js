@@ -50,6 +50,12 @@ export function fakeSystem(isIos, emit) {
       RNCMaterialDatePicker: dialog(),
       RNCMaterialTimePicker: dialog(),
       RNAsyncStorage: {
+        getValues: async (name, keys) =>
+          keys
+            .filter(key => storage.has(`${name}/${key}`))
+            .map(key => ({ key, value: storage.get(`${name}/${key}`) })),
+        setValues: async (name, entries) =>
+          entries.forEach(({ key, value }) => storage.set(`${name}/${key}`, value)),
         legacy_multiGet: async keys => keys.map(key => [key, storage.get(key) ?? null]),
         legacy_multiSet: async pairs => pairs.forEach(([key, value]) => storage.set(key, value)),
         legacy_multiRemove: async keys => keys.forEach(key => storage.delete(key)),
