@@ -77,6 +77,7 @@ async function selectOverview(sql: Sql, view: ListView, revision: number): Promi
 
 interface Source {
   section: Section;
+  /** An INDEXED BY clause. */
   index: string;
   where: Condition;
 }
@@ -92,7 +93,7 @@ async function selectRange(sql: Sql, sources: Source[], { start, end }: Range) {
     reads.push(
       sql(
         `select group_concat(shown) as shown from (
-          select shown from listings indexed by ${index} where ${where.text}
+          select shown from listings ${index} where ${where.text}
           order by earliest, folded limit +? offset +?)`,
         [...where.values, limit, offset],
       ),
@@ -129,13 +130,13 @@ export function readInventory(
         : await selectOverview(sql, view, database.revision);
 
     const { groupBy: kind } = view;
-    const index = `by_${kind}`;
     const searched = await matching(sql, search);
+    const index = searched?.listsSlots ? 'not indexed' : `indexed by by_${kind}`;
     const where = allOf(passing(filter, view.window), within(view.scope), searched);
     const found = searched
       ? await sql<{ id: string; count: number }>(
           `select ${PLACE_COLUMN[kind]} as id, count(*) as count
-            from listings indexed by ${index} where ${where.text} group by 1`,
+            from listings ${index} where ${where.text} group by 1`,
           where.values,
         )
       : overview.byPlace.map(counts => ({ id: counts.id, count: counts[filter] }));
@@ -158,7 +159,7 @@ export function readAlerts(database: Database, view: ListView, range: Range): Pr
     const overview = await selectOverview(sql, view, database.revision);
     const sources = ALERT_KINDS.map(filter => ({
       section: { key: filter, name: null, filter, count: overview.counts[filter] },
-      index: 'by_earliest',
+      index: 'indexed by by_earliest',
       where: allOf(passing(filter, view.window)),
     }));
     return selectList(sql, overview, sources, range);

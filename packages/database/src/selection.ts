@@ -55,18 +55,36 @@ export function passing(filter: Filter, window: SoonWindow): Condition | null {
 // Fewer digits than this are more likely part of a name, and would match barcodes by chance.
 const PART_OF_BARCODE = /^\d{5,}$/;
 
-export async function matching(sql: Sql, search: string): Promise<Condition | null> {
+const FEW_MATCHES = 100;
+
+/** With few matches it lists their slots, so that no later query reads every name again. */
+export interface Search extends Condition {
+  listsSlots: boolean;
+}
+
+export async function matching(sql: Sql, search: string): Promise<Search | null> {
   const folded = foldForSearch(search);
   if (folded === '') return null;
-  const owners = await (PART_OF_BARCODE.test(folded)
-    ? sql<{ slot: number }>(`select slot from barcodes where instr(code, ?) or code ${IN_LIST}`, [
-        folded,
-        barcodeKeys(search),
-      ])
-    : sql<{ slot: number }>(`select slot from barcodes where code ${IN_LIST}`, [
-        barcodeKeys(search),
-      ]));
-  if (owners.length === 0) return { text: 'instr(folded, ?)', values: [folded] };
-  const slots = JSON.stringify(owners.map(({ slot }) => slot));
-  return { text: `(instr(folded, ?) or slot ${IN_LIST})`, values: [folded, slots] };
+  const [named, owners] = await Promise.all([
+    sql<{ slot: number }>(
+      `select slot from listings indexed by by_earliest
+        where instr(folded, ?) limit ${FEW_MATCHES + 1}`,
+      [folded],
+    ),
+    PART_OF_BARCODE.test(folded)
+      ? sql<{ slot: number }>(`select slot from barcodes where instr(code, ?) or code ${IN_LIST}`, [
+          folded,
+          barcodeKeys(search),
+        ])
+      : sql<{ slot: number }>(`select slot from barcodes where code ${IN_LIST}`, [
+          barcodeKeys(search),
+        ]),
+  ]);
+  const slots = JSON.stringify([...named, ...owners].map(({ slot }) => slot));
+  if (named.length <= FEW_MATCHES) {
+    return { text: `slot ${IN_LIST}`, values: [slots], listsSlots: true };
+  }
+  return owners.length === 0
+    ? { text: 'instr(folded, ?)', values: [folded], listsSlots: false }
+    : { text: `(instr(folded, ?) or slot ${IN_LIST})`, values: [folded, slots], listsSlots: false };
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { dueOf, findByBarcode, readInventory } from '../src';
+import { fillWithSample } from '../src/sample';
 import { EVERY_ROW, FRIDGE, Home, MEDICINE } from './support/home';
 
 test('a quick add shows its total and has no date for a badge', async () => {
@@ -94,4 +95,21 @@ test('an earlier list is not reused after a write or for another day', async () 
   home.now += 86_400_000;
   const tomorrow = { ...query, view: home.view() };
   assert.equal((await readInventory(home.database, tomorrow, EVERY_ROW, written)).rows.length, 2);
+});
+
+test('a search with few matches or many gives the same rows as filtering the whole list', async () => {
+  const home = await Home.open();
+  await fillWithSample(home.database, { size: 600 });
+  await home.add({ name: 'Kit', barcode: '1' });
+  for (const filter of ['all', 'expired', 'soon', 'low']) {
+    const names = await home.names({ filter });
+    for (const search of ['quinoa', 'water', 'e', '1']) {
+      const expected = names.filter(
+        name => name.toLowerCase().replace('è', 'e').includes(search) || name + search === 'Kit1',
+      );
+      assert.deepEqual(await home.names({ filter, search }), expected);
+      const range = { start: 3, end: 8 };
+      assert.deepEqual(await home.names({ filter, search, range }), expected.slice(3, 8));
+    }
+  }
 });
