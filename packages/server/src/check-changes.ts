@@ -1,5 +1,6 @@
-import { type Change, payloadSchemas, type PushReply, TABLES } from '@expiry/core';
 import { z } from 'zod';
+
+import { type Change, payloadSchemas, type PushReply, TABLES } from '@expiry/core';
 
 import { describeIssue } from './errors';
 

@@ -1,6 +1,5 @@
 import { STATUS_CODES } from 'node:http';
 
-import { WIRE_LIMITS } from '@expiry/core';
 import Fastify, {
   type FastifyError,
   type FastifyInstance,
@@ -8,6 +7,8 @@ import Fastify, {
   type FastifyRequest,
   LogController,
 } from 'fastify';
+
+import { WIRE_LIMITS } from '@expiry/core';
 
 import type { Database } from './database/schema';
 import { HttpError } from './errors';

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 
-import { TABLES } from '@expiry/core';
 import fc from 'fast-check';
+
+import { TABLES } from '@expiry/core';
 
 import { onEachEngine, serve } from './support/harness';
 import { identityToken } from './support/provider-mock';

@@ -1,5 +1,6 @@
-import type { Provider, Table } from '@expiry/core';
 import type { ColumnType, Kysely, Transaction } from 'kysely';
+
+import type { Provider, Table } from '@expiry/core';
 
 /** Milliseconds since 1970. pg reads a bigint as a string. */
 type Milliseconds = ColumnType<number | string, number, number>;

@@ -1,5 +1,6 @@
-import type { Credentials, Provider } from '@expiry/core';
 import type { FastifyBaseLogger } from 'fastify';
+
+import type { Credentials, Provider } from '@expiry/core';
 
 import type { Identity } from '../store/accounts';
 

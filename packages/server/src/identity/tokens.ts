@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import type { Credentials, Provider } from '@expiry/core';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+
+import type { Credentials, Provider } from '@expiry/core';
 
 import { HttpError } from '../errors';
 

@@ -1,7 +1,8 @@
-import { idSchema, WIRE_LIMITS } from '@expiry/core';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+
+import { idSchema, WIRE_LIMITS } from '@expiry/core';
 
 import { HttpError, parseInput } from '../errors';
 import type { Services } from '../services';

@@ -1,5 +1,6 @@
-import { credentialsSchema, PROVIDERS } from '@expiry/core';
 import type { FastifyInstance } from 'fastify';
+
+import { credentialsSchema, PROVIDERS } from '@expiry/core';
 
 import { parseInput } from '../errors';
 import type { Services } from '../services';

@@ -1,6 +1,7 @@
-import { type PushReply, WIRE_LIMITS } from '@expiry/core';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+
+import { type PushReply, WIRE_LIMITS } from '@expiry/core';
 
 import { checkChanges } from '../check-changes';
 import { HttpError, parseInput } from '../errors';

@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import type { Provider, Session } from '@expiry/core';
 import { sql, type Transaction } from 'kysely';
+
+import type { Provider, Session } from '@expiry/core';
 
 import type { Database, Schema } from '../database/schema';
 import { notSignedIn } from '../errors';

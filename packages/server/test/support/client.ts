@@ -1,6 +1,6 @@
 /** The API as one device sees it. Every call resolves to its status, headers and body. */
 export function createClient(url: string, token?: string) {
-  async function call(method: string, path: string, body?: any, headers = {}) {
+  async function call(method: string, path: string, body?, headers = {}) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
