@@ -87,5 +87,6 @@ export default typescript.config(
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
 );

@@ -46,5 +46,8 @@ export async function connectDatabase(name: string): Promise<Connection> {
   const connection = await openConnection(name);
   // Without shared memory, SQLite's write-ahead log needs this mode.
   await connection.sql('pragma locking_mode = exclusive');
+  // Each read or write of a browser's file has a fixed cost, which is high in a private window.
+  await connection.sql('pragma page_size = 32768');
+  await connection.sql('pragma cache_size = -65536');
   return connection;
 }
