@@ -32,3 +32,9 @@ body {
 :focus-visible {
   outline-offset: -2px;
 }
+
+/* A covered screen keeps its layout, as on a phone. A list with no height would draw every row. */
+#app [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -52,6 +52,7 @@ const useStyles = themedStyles(palette => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     backgroundColor: palette.notice,
   },

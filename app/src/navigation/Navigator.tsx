@@ -37,8 +37,12 @@ export function Navigator() {
               <Root.Screen name="CorrectBatch" component={CorrectBatchScreen} />
               <Root.Screen name="EditPlace" component={EditPlaceScreen} />
               <Root.Screen name="Scanner" component={ScannerScreen} />
-              <Root.Screen name="SignIn" component={WelcomeScreen} />
             </Root.Group>
+            <Root.Screen
+              name="SignIn"
+              component={WelcomeScreen}
+              options={{ presentation: 'fullScreenModal' }}
+            />
           </>
         ) : (
           <Root.Screen name="Welcome" component={WelcomeScreen} />

@@ -20,10 +20,10 @@ const [FOOD, MEDICINE, HOUSEHOLD] = DEFAULT_CATEGORIES;
 const [PANTRY, FRIDGE, FREEZER, GARAGE, STORAGE, KIT] = DEFAULT_LOCATIONS;
 
 const GOODS = [
-  ['Greek yoghurt', 'ギリシャヨーグルト', 'pcs', FOOD, FRIDGE],
+  ['Basmati rice', 'バスマティ米', 'kg', FOOD, STORAGE],
   ['Ibuprofen 200 mg', 'イブプロフェン錠', 'tablets', MEDICINE, KIT],
   ['Whole milk', '牛乳', 'l', FOOD, FRIDGE],
-  ['Basmati rice', 'バスマティ米', 'kg', FOOD, STORAGE],
+  ['Greek yoghurt', 'ギリシャヨーグルト', 'pcs', FOOD, FRIDGE],
   ['Chopped tomatoes', 'カットトマト', 'cans', FOOD, PANTRY],
   ['AA batteries', '単三電池', 'pcs', HOUSEHOLD, GARAGE],
   ['Frozen peas', '冷凍グリーンピース', 'bags', FOOD, FREEZER],

@@ -123,6 +123,7 @@ export function ItemList({ list, onRowsInView, rowsName, titleOf, header, empty 
   if (!header && reach === 0) return empty;
   return (
     <FlashList
+      testID="item-list"
       ref={scroller}
       data={positions}
       renderItem={renderRow}
@@ -132,6 +133,7 @@ export function ItemList({ list, onRowsInView, rowsName, titleOf, header, empty 
       contentContainerStyle={CLEAR_OF_ADD_BUTTON}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
     />
   );

@@ -63,22 +63,37 @@ export const ItemRow = memo(function ItemRow(row: Props) {
   return (
     <View style={styles.row}>
       <GestureDetector gesture={longPress} touchAction="pan-y">
-        <Tap feedback="highlight" onPress={() => actions.open(row)} style={styles.main}>
+        <Tap
+          testID="item-row"
+          feedback="highlight"
+          onPress={() => actions.open(row)}
+          style={styles.main}
+        >
           <IconTile glyph={row.glyph} photoId={row.photoLocalUri} />
           <View style={styles.texts}>
             <Text variant="item" numberOfLines={2}>
               {name}
             </Text>
-            <Text variant="note" tone="secondary">
-              <Text variant="note">{wording.quantity(total, row.unit)}</Text>
-              {row.placeName !== undefined && ` · ${row.placeName}`}
-              {match !== null && ` · ${match}`}
-            </Text>
+            <View style={styles.facts}>
+              <Text variant="note" tone="secondary" style={styles.fact}>
+                <Text variant="note">{wording.quantity(total, row.unit)}</Text>
+                {row.placeName !== undefined && ` · ${row.placeName}`}
+              </Text>
+              {match !== null && (
+                <Text
+                  variant="note"
+                  tone={row.filter === 'soon' ? 'soon' : 'expired'}
+                  style={styles.fact}
+                >
+                  {match}
+                </Text>
+              )}
+            </View>
             {(date !== undefined || row.low === 1) && (
               <View style={styles.badges}>
                 {date && kind && <ExpiryBadge date={date} kind={kind} window={window} />}
                 {date && kind && status !== 'ok' && (
-                  <Text variant="small" tone="secondary">
+                  <Text variant="small" tone="secondary" style={styles.fact}>
                     {status === 'soon'
                       ? datingOf({ expiryDate: date, dateKind: kind }, wording)
                       : t(`dates.kinds.${kind}`)}
@@ -114,6 +129,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1, gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  fact: { flexShrink: 1 },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

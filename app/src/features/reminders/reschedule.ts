@@ -27,7 +27,10 @@ export function createRescheduler(database: Database, scheduler: ReminderSchedul
     scheduled = null;
     await scheduler.cancelAll();
     const heading = { title: t('app.name'), channelName: t('reminders.channel') };
-    for (const { time, body } of reminders) await scheduler.schedule(time, { ...heading, body });
+    // All at once, as the system may suspend the app at any moment.
+    await Promise.all(
+      reminders.map(({ time, body }) => scheduler.schedule(time, { ...heading, body })),
+    );
     scheduled = JSON.stringify(reminders);
   }
 

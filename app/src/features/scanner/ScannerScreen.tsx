@@ -88,7 +88,21 @@ export function ScannerScreen({ navigation, route }: RootProps<'Scanner'>) {
         <PageScroll>
           {(access === 'denied' || access === 'absent') && (
             <Banner tone="ok" icon="camera-off-outline" text={t(`scanner.${access}`)}>
-              <TextButton label={t('actions.openSettings')} tone="text" onPress={openSettings} />
+              {cameraFailed ? (
+                <TextButton
+                  label={t('actions.tryAgain')}
+                  tone="text"
+                  onPress={() => setCameraFailed(false)}
+                />
+              ) : (
+                (access === 'denied' || !canOpenSettings) && (
+                  <TextButton
+                    label={t('actions.openSettings')}
+                    tone="text"
+                    onPress={openSettings}
+                  />
+                )
+              )}
             </Banner>
           )}
           <Group>

@@ -12,6 +12,7 @@ import { TimePicker } from '../../device/pickers';
 import { reminderScheduler } from '../../device/reminders';
 import { useWording } from '../../locales/wording';
 import { useAppSelector, useSetPreferences } from '../../store/state';
+import { usePalette } from '../../theme';
 import { useAskForReminders } from '../reminders/permission';
 
 const SWITCHES = { expired: 'notifyExpired', soon: 'notifySoon', low: 'notifyLow' } as const;
@@ -20,6 +21,7 @@ export function ReminderSettings() {
   const { t, locale, timeOfDay } = useWording();
   const preferences = useAppSelector(state => state.preferences);
   const permission = useAppSelector(state => state.device.reminderPermission);
+  const palette = usePalette();
   const setPreferences = useSetPreferences();
   const askForReminders = useAskForReminders();
   const [pickingTime, setPickingTime] = useState(false);
@@ -64,6 +66,7 @@ export function ReminderSettings() {
                 <Switch
                   aria-label={t(`filters.${kind}`)}
                   hitSlop={12}
+                  trackColor={{ true: palette.accentTrack, false: palette.separator }}
                   value={preferences[SWITCHES[kind]]}
                   onValueChange={on => setPreferences({ [SWITCHES[kind]]: on })}
                 />

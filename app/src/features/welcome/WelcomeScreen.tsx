@@ -7,7 +7,6 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { Icon } from '../../components/Icon';
-import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { signInProviders } from '../../device/sign-in';
 import { useWording } from '../../locales/wording';
@@ -20,7 +19,7 @@ import { useSignIn } from './use-sign-in';
 export function WelcomeScreen({ navigation, route }: RootProps<'Welcome' | 'SignIn'>) {
   const styles = useStyles();
   const { t } = useWording();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const setPreferences = useSetPreferences();
   const sessionExpired = useAppSelector(state => state.sync.sessionExpired);
   const enter = () =>
@@ -28,7 +27,7 @@ export function WelcomeScreen({ navigation, route }: RootProps<'Welcome' | 'Sign
   const { state, signIn } = useSignIn(enter);
 
   return (
-    <Page>
+    <View style={[styles.page, { paddingTop: top }]}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + MARGIN }]}>
         <View style={styles.hero}>
           <View style={styles.mark}>
@@ -71,11 +70,12 @@ export function WelcomeScreen({ navigation, route }: RootProps<'Welcome' | 'Sign
           </Text>
         </View>
       </ScrollView>
-    </Page>
+    </View>
   );
 }
 
 const useStyles = themedStyles(palette => ({
+  page: { flex: 1, backgroundColor: palette.page },
   content: { flexGrow: 1 },
   hero: {
     flexGrow: 1,
@@ -83,7 +83,7 @@ const useStyles = themedStyles(palette => ({
     justifyContent: 'center',
     gap: 10,
     paddingHorizontal: 24,
-    paddingBottom: 32,
+    paddingVertical: 32,
   },
   mark: { padding: 18, marginBottom: 10, borderRadius: 20, backgroundColor: palette.accent },
   badges: {
