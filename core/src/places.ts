@@ -4,6 +4,7 @@ import type { Category, DateKind, Location } from './records';
 /** Categories and locations are both places to file an item under. */
 export const PLACE_KINDS = ['category', 'location'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
+export const OTHER_PLACE_KIND = { category: 'location', location: 'category' } as const;
 
 /** Older than any edit, so that a new device's defaults never overwrite a rename. */
 export const DEFAULT_STAMP = '1970-01-01T00:00:00.000Z';

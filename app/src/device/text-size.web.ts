@@ -3,4 +3,6 @@ const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 
 
 export const textSize = (points: number): number => points * scale;
 
-export const useRoomForText = (): number => document.documentElement.clientHeight / scale;
+const room = innerHeight / scale;
+
+export const useRoomForText = (): number => room;

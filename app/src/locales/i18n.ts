@@ -42,6 +42,9 @@ void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
+  // Left unsaid, these are guessed again for every key.
+  keySeparator: '.',
+  nsSeparator: ':',
   // Text components show users' text as it is, with no markup to escape.
   interpolation: { escapeValue: false },
 });

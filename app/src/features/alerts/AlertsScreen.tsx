@@ -21,8 +21,6 @@ export function AlertsScreen() {
     <Page title={t('tabs.alerts')}>
       <ItemList
         {...usePagedList(read, 'alerts')}
-        rowsName="location"
-        titleOf={section => t(`filters.${section.filter}`)}
         empty={
           <Message
             icon="check-circle-outline"

@@ -1,28 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FAB } from 'react-native-paper';
 
-import { type Filter, placeWithId } from '@expiry/core';
+import { type Filter, OTHER_PLACE_KIND, placeWithId } from '@expiry/core';
 import { type List, readInventory, type Scope } from '@expiry/database';
 
 import { IconButton, TextButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { useRoomForText } from '../../device/text-size';
 import { useWording } from '../../locales/wording';
 import type { PushNavigation, PushProps } from '../../navigation/routes';
 import { useAppSelector, useSetPreferences } from '../../store/state';
 import { usePlaces, useSoonWindow } from '../../store/use-query';
-import { MARGIN, MATERIAL } from '../../theme';
+import { MARGIN } from '../../theme';
+import { AddButton } from './AddButton';
 import { NoMatches, NothingTracked } from './EmptyInventory';
 import { FilterChips } from './FilterChips';
 import { ItemList } from './ItemList';
 import { SearchField } from './SearchField';
 import { SyncLine } from './SyncLine';
 import { type ListReader, usePagedList } from './use-paged-list';
-
-const OTHER_KIND = { category: 'location', location: 'category' } as const;
 
 // On a shorter screen, or with larger text, pinned controls would leave too few rows in view.
 const ROOM_TO_PIN_CONTROLS = 560;
@@ -52,7 +49,7 @@ function Inventory({ scope, placeName, onBack }: Props) {
   const window = useSoonWindow();
   const setPreferences = useSetPreferences();
   const chosenGrouping = useAppSelector(state => state.preferences.groupBy);
-  const groupBy = scope ? OTHER_KIND[scope.kind] : chosenGrouping;
+  const groupBy = scope ? OTHER_PLACE_KIND[scope.kind] : chosenGrouping;
   const pinned = useRoomForText() >= ROOM_TO_PIN_CONTROLS;
   const [filter, setFilter] = useState<Filter>('all');
   const [typed, setTyped] = useState('');
@@ -73,8 +70,10 @@ function Inventory({ scope, placeName, onBack }: Props) {
   const paged = usePagedList(read, [groupBy, filter, search].join());
   const counts = paged.list?.overview.counts;
 
-  const add = () =>
-    navigation.navigate('AddItem', scope ? { [`${scope.kind}Id`]: scope.ids[0] } : {});
+  const add = useCallback(
+    () => navigation.navigate('AddItem', scope ? { [`${scope.kind}Id`]: scope.ids[0] } : {}),
+    [navigation, scope],
+  );
   const scan = () => navigation.navigate('Scanner');
   function showAll() {
     setFilter('all');
@@ -89,7 +88,7 @@ function Inventory({ scope, placeName, onBack }: Props) {
           <TextButton
             icon="swap-vertical"
             label={t(`inventory.groupBy.${groupBy}`)}
-            onPress={() => setPreferences({ groupBy: OTHER_KIND[groupBy] })}
+            onPress={() => setPreferences({ groupBy: OTHER_PLACE_KIND[groupBy] })}
           />
         )}
       </View>
@@ -111,8 +110,6 @@ function Inventory({ scope, placeName, onBack }: Props) {
       <View style={styles.list}>
         <ItemList
           {...paged}
-          rowsName={OTHER_KIND[groupBy]}
-          titleOf={section => section.name ?? t('inventory.unplaced')}
           header={(!pinned && controls) || undefined}
           empty={
             controls ? (
@@ -122,24 +119,15 @@ function Inventory({ scope, placeName, onBack }: Props) {
             )
           }
         />
-        <FAB
-          icon={plus}
-          mode="flat"
-          accessibilityLabel={t('actions.addItem')}
-          onPress={add}
-          style={styles.add}
-        />
+        <AddButton onPress={add} />
       </View>
       <SyncLine />
     </Page>
   );
 }
 
-const plus = () => <Icon name="plus" tone="onAccent" size={24} />;
-
 const styles = StyleSheet.create({
   controls: { gap: 8, paddingTop: 2, paddingBottom: 8 },
   searchLine: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: MARGIN, columnGap: 2 },
   list: { flex: 1 },
-  add: { position: 'absolute', right: MARGIN, bottom: MARGIN, borderRadius: MATERIAL ? 16 : 28 },
 });

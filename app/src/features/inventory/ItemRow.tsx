@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 
@@ -22,7 +21,7 @@ export interface RowActions {
   offerToTakeOne(item: Stocked): void;
 }
 
-interface Props extends Listing {
+export interface ItemRowProps extends Listing {
   glyph: Glyph;
   /** The category or location that the heading above does not already name. */
   placeName: string | undefined;
@@ -33,7 +32,7 @@ interface Props extends Listing {
 
 export const TYPICAL_ROW_HEIGHT = 78;
 
-function matchText({ filter, window, total }: Props, due: Due[], wording: Wording) {
+function matchText({ filter, window, total }: ItemRowProps, due: Due[], wording: Wording) {
   const { t, amount, day, distance } = wording;
   const match = filter === 'expired' || filter === 'soon' ? matchOf(due, filter, window) : null;
   if (!match) return null;
@@ -46,7 +45,7 @@ function matchText({ filter, window, total }: Props, due: Due[], wording: Wordin
     : t('inventory.partSoonBy', { ...part, date: day(match.lastDay) });
 }
 
-export const ItemRow = memo(function ItemRow(row: Props) {
+export function ItemRow(row: ItemRowProps) {
   const { name, total, window, actions } = row;
   const wording = useWording();
   const { t } = wording;
@@ -115,7 +114,7 @@ export const ItemRow = memo(function ItemRow(row: Props) {
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

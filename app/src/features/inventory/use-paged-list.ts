@@ -24,12 +24,14 @@ export function usePagedList(read: ListReader, listKey: string) {
     ),
   );
 
-  function onRowsInView(first: number, last: number) {
-    if (list?.listKey !== listKey) return;
+  const onRowsInView = useCallback((shownKey: string, first: number, last: number) => {
     const start = Math.max(Math.floor(first / PAGE) - 1, 0) * PAGE;
     const end = (Math.floor(last / PAGE) + 2) * PAGE;
-    if (start !== range.start || end !== range.end) setPosition({ listKey, range: { start, end } });
-  }
+    setPosition(now => {
+      const moved = start !== now.range.start || end !== now.range.end;
+      return moved && shownKey === now.listKey ? { ...now, range: { start, end } } : now;
+    });
+  }, []);
 
   // Coming back to an earlier list must not return to where it was left.
   if (position.listKey !== listKey) setPosition({ listKey, range: FIRST_RANGE });
