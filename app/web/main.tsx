@@ -1,6 +1,10 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../src/App';
+
+// Otherwise the tabs behind the current one stay in reach of the keyboard.
+enableScreens();
 
 const query = new URLSearchParams(location.search);
 const household = query.has('sample')

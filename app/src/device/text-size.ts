@@ -5,6 +5,7 @@ export const textSize = (points: number): number => points;
 
 /** The screen's height, as if text had its normal size. The keyboard does not change it. */
 export function useRoomForText(): number {
-  const { fontScale } = useWindowDimensions();
-  return Dimensions.get('screen').height / fontScale;
+  return Dimensions.get('screen').height / useTextScale();
 }
+
+export const useTextScale = (): number => useWindowDimensions().fontScale;

@@ -6,3 +6,4 @@ export const textSize = (points: number): number => points * scale;
 const room = innerHeight / scale;
 
 export const useRoomForText = (): number => room;
+export const useTextScale = (): number => scale;

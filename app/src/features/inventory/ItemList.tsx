@@ -7,6 +7,7 @@ import type { List, Section } from '@expiry/database';
 
 import { glyphOf } from '../../components/place-glyphs';
 import { ask } from '../../device/question';
+import { useTextScale } from '../../device/text-size';
 import { useWording } from '../../locales/wording';
 import type { PushNavigation } from '../../navigation/routes';
 import { useStockActions } from '../item/use-stock-actions';
@@ -73,6 +74,7 @@ interface RowsProps extends Pick<Props, 'onRowsInView' | 'header'> {
 const Rows = memo(function Rows({ list, reach, onRowsInView, header, empty }: RowsProps) {
   const { t, count } = useWording();
   const actions = useRowActions();
+  const stacked = useTextScale() > LARGEST_TEXT_BESIDE_BUTTON;
   const scroller = useRef<FlashListRef<number>>(null);
   useScrollToTop(scroller);
   const positions = useMemo(() => Array.from({ length: reach }, (_, index) => index), [reach]);
@@ -109,6 +111,7 @@ const Rows = memo(function Rows({ list, reach, onRowsInView, header, empty }: Ro
       filter: section.filter,
       window: view.window,
       actions,
+      stacked,
     };
     const heading = isFirst
       ? { title: titleOf(section), count: count(section.count), atTop: position === 0 }
@@ -136,5 +139,6 @@ const Rows = memo(function Rows({ list, reach, onRowsInView, header, empty }: Ro
   );
 });
 
+const LARGEST_TEXT_BESIDE_BUTTON = 1.35;
 const CLEAR_OF_ADD_BUTTON = { paddingBottom: 88 };
 const KEEP_OFFSET = { disabled: true };

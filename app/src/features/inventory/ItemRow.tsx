@@ -28,6 +28,8 @@ export interface ItemRowProps extends Listing {
   filter: Filter;
   window: SoonWindow;
   actions: RowActions;
+  /** Puts the button under the text, which is too large to share a line with it. */
+  stacked: boolean;
 }
 
 export const TYPICAL_ROW_HEIGHT = 78;
@@ -46,7 +48,7 @@ function matchText({ filter, window, total }: ItemRowProps, due: Due[], wording:
 }
 
 export function ItemRow(row: ItemRowProps) {
-  const { name, total, window, actions } = row;
+  const { name, total, window, actions, stacked } = row;
   const wording = useWording();
   const { t } = wording;
   const longPress = useLongPressGesture({
@@ -60,15 +62,17 @@ export function ItemRow(row: ItemRowProps) {
   const match = matchText(row, due, wording);
 
   return (
-    <View style={styles.row}>
+    <View style={!stacked && styles.row}>
       <GestureDetector gesture={longPress} touchAction="pan-y">
         <Tap
           testID="item-row"
           feedback="highlight"
           onPress={() => actions.open(row)}
-          style={styles.main}
+          style={[styles.main, !stacked && styles.beside]}
         >
-          <IconTile glyph={row.glyph} photoId={row.photoLocalUri} />
+          <View style={styles.tile}>
+            <IconTile glyph={row.glyph} photoId={row.photoLocalUri} />
+          </View>
           <View style={styles.texts}>
             <Text variant="item" numberOfLines={2}>
               {name}
@@ -89,7 +93,7 @@ export function ItemRow(row: ItemRowProps) {
               )}
             </View>
             {(date !== undefined || row.low === 1) && (
-              <View style={styles.badges}>
+              <View style={[styles.badges, !stacked && styles.underButton]}>
                 {date && kind && <ExpiryBadge date={date} kind={kind} window={window} />}
                 {date && kind && status !== 'ok' && (
                   <Text variant="small" tone="secondary" style={styles.fact}>
@@ -104,7 +108,7 @@ export function ItemRow(row: ItemRowProps) {
           </View>
         </Tap>
       </GestureDetector>
-      <View style={styles.use}>
+      <View style={stacked ? styles.useBelow : styles.use}>
         <Pill
           label={t('use.one')}
           name={t('use.oneOf', { name })}
@@ -117,16 +121,16 @@ export function ItemRow(row: ItemRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row' },
+  beside: { flex: 1 },
   main: {
-    flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: TEXT_INSET - MARGIN - TILE.row,
     paddingLeft: MARGIN,
     paddingRight: 6,
     paddingVertical: 10,
   },
+  tile: { marginTop: 3 },
   texts: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   fact: { flexShrink: 1 },
@@ -138,5 +142,8 @@ const styles = StyleSheet.create({
     rowGap: 3,
     marginTop: 2,
   },
-  use: { maxWidth: '32%', marginRight: 10 },
+  // The button stands beside the first two lines only, and is at least this wide.
+  underButton: { marginRight: -56 },
+  use: { alignSelf: 'flex-start', marginTop: 5, marginRight: 10 },
+  useBelow: { alignItems: 'flex-start', marginHorizontal: TEXT_INSET, marginBottom: 10 },
 });

@@ -108,6 +108,7 @@ export function ScannerScreen({ navigation, route }: RootProps<'Scanner'>) {
           <Group>
             <Field
               label={t('editor.barcode')}
+              placeholder="0 12345 67890 5"
               autoCapitalize="none"
               autoCorrect={false}
               enterKeyHint="search"
