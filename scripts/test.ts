@@ -4,18 +4,19 @@ import { browserPath } from '../e2e/support/browser-path';
 
 const listed = execFileSync('git', ['ls-files', '-co', '--exclude-standard', '*.test.ts']);
 const testFiles = String(listed).trim().split('\n');
-const inBrowser = (file: string) => file.startsWith('e2e/');
-const inJest = (file: string) => file.startsWith('app/test/');
+const under = (...folders: string[]) =>
+  testFiles.filter(file => folders.some(folder => file.startsWith(`${folder}/`)));
 const nodeTests = (files: string[], ...flags: string[]) =>
   ['node', '--import', 'tsx', '--test', '--test-reporter=spec', ...flags, ...files].join(' ');
 
 const STEPS: Record<string, string> = {
   lint: 'eslint . && prettier --check --log-level warn .',
   types: 'tsc -p . && tsc -p app && tsc -p app/web',
-  unit: nodeTests(testFiles.filter(file => !inBrowser(file) && !inJest(file))),
+  unit: nodeTests(under('core', 'packages', 'app/src')),
   native: 'jest -c app/jest.config.js',
   bundles: 'tsx scripts/check-native.ts',
-  browser: `tsx scripts/build.ts && ${nodeTests(testFiles.filter(inBrowser), '--test-concurrency=2')}`,
+  browser: `tsx scripts/build.ts && ${nodeTests(under('e2e'), '--test-concurrency=2')}`,
+  command: nodeTests(under('cli')),
 };
 
 const asked = process.argv.slice(2);

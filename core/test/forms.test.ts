@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import {
   bestLanguage,
+  changesBetween,
   checkBatchDraft,
   checkItemDraft,
   checkLevel,
@@ -11,6 +12,7 @@ import {
   checkSoonDays,
   DEFAULT_CATEGORIES,
   defaultDateKind,
+  draftOf,
   MAX_QUANTITY,
   preferencesSchema,
   stepQuantity,
@@ -132,4 +134,17 @@ test('one unreadable setting leaves the others alone', () => {
 test('the language is the first of the device that the app speaks', () => {
   assert.equal(bestLanguage(['sv-SE', 'uk-UA', 'en']), 'uk');
   assert.equal(bestLanguage(['sv-SE']), 'en');
+});
+
+test('opening an item for editing and saving it changes nothing, in any language', () => {
+  const { fields: item } = checkItem({ lowStockThreshold: '1.5', barcode: '4006381333931' });
+  for (const [locale, pieces] of [
+    ['en-US', 'pcs'],
+    ['de-DE', 'Stk.'],
+    ['ja', '個'],
+  ]) {
+    const { fields } = checkItemDraft(draftOf(item, locale), locale, pieces);
+    assert.equal(changesBetween(item, fields), null);
+  }
+  assert.deepEqual(changesBetween(item, { ...item, barcode: null }), { barcode: null });
 });

@@ -10,6 +10,7 @@ import {
   findByName,
   readKeptPhotos,
   releaseUnusedPhotos,
+  restockItem,
   undoAction,
 } from '../src';
 import { FRIDGE, Home, itemFields, PANTRY } from './support/home';
@@ -112,4 +113,15 @@ test('a photo is released once no item uses it', async () => {
   assert.deepEqual(await readKeptPhotos(home.database), new Set([second]));
   await deleteItem(home.database, id);
   assert.deepEqual(await releaseUnusedPhotos(home.database), [second]);
+});
+
+test('a batch brings its barcode to an item that has none, and replaces no other', async () => {
+  const home = await Home.open();
+  const id = await home.add({});
+  const batch = { quantity: 1000, expiryDate: null, dateKind: 'best_before' };
+  await restockItem(home.database, id, batch, '4006381333931');
+  await restockItem(home.database, id, batch, '4820024790635');
+  assert.deepEqual(await findByBarcode(home.database, '4006381333931'), { id, name: 'Rice' });
+  assert.equal(await findByBarcode(home.database, '4820024790635'), null);
+  await assertSound(home);
 });

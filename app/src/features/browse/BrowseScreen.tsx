@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PLACE_KINDS } from '@expiry/core';
@@ -15,6 +15,7 @@ import { useWording } from '../../locales/wording';
 import type { PushProps } from '../../navigation/routes';
 import { useQuery, useSoonWindow } from '../../store/use-query';
 
+const FIRST_SCREENFUL = 12;
 const NEW_PLACE = { icon: 'plus', tone: 'accent' } as const;
 
 export function BrowseScreen({ navigation }: PushProps<'Home'>) {
@@ -23,6 +24,8 @@ export function BrowseScreen({ navigation }: PushProps<'Home'>) {
   const places = useQuery(
     useCallback(database => readBrowse(database, window, naming), [window, naming]),
   );
+  // The rows below the first screenful are drawn a moment after it.
+  const shown = useDeferredValue(places) ? Infinity : FIRST_SCREENFUL;
   const counted = (items: number) => ({ count: items, amount: count(items) });
 
   return (
@@ -31,7 +34,7 @@ export function BrowseScreen({ navigation }: PushProps<'Home'>) {
         {places &&
           PLACE_KINDS.map(kind => (
             <Group key={kind} tiled heading={t(`browse.headings.${kind}`)}>
-              {places[kind].map(({ id: placeId, name, symbol, counts }) => (
+              {places[kind].slice(0, shown).map(({ id: placeId, name, symbol, counts }) => (
                 <Row
                   key={placeId}
                   label={name}

@@ -6,12 +6,13 @@ import type { Wording } from '../../locales/wording';
 
 type Words = Pick<Wording, 't' | 'count'>;
 
-/** Gives the function that replaces the scheduled reminders. Its calls run one after another. */
+/** Gives the function that replaces the scheduled reminders. Of waiting calls, the last runs. */
 export function createRescheduler(database: Database, scheduler: ReminderScheduler) {
   let turn = Promise.resolve();
+  let latestCall = 0;
   let scheduled: string | null = null;
 
-  async function replace(preferences: ReminderPreferences, { t, count }: Words, anew: boolean) {
+  async function replace(preferences: ReminderPreferences, { t, count }: Words) {
     const plan = await planReminders(new Date(), preferences, reminderSource(database));
     const reminders = plan.map(({ time, parts }, index) => {
       const summary = parts
@@ -23,7 +24,7 @@ export function createRescheduler(database: Database, scheduler: ReminderSchedul
       return { time, body };
     });
     // Most writes change no count, and each reminder is a call into the system.
-    if (!anew && JSON.stringify(reminders) === scheduled) return;
+    if (JSON.stringify(reminders) === scheduled) return;
     scheduled = null;
     await scheduler.cancelAll();
     const heading = { title: t('app.name'), channelName: t('reminders.channel') };
@@ -34,6 +35,12 @@ export function createRescheduler(database: Database, scheduler: ReminderSchedul
     scheduled = JSON.stringify(reminders);
   }
 
-  return (preferences: ReminderPreferences, words: Words, anew = false): Promise<void> =>
-    (turn = turn.then(() => replace(preferences, words, anew)).catch(console.warn));
+  return (preferences: ReminderPreferences, words: Words, anew = false): Promise<void> => {
+    const call = ++latestCall;
+    turn = turn.then(async () => {
+      if (anew) scheduled = null;
+      if (call === latestCall) await replace(preferences, words).catch(console.warn);
+    });
+    return turn;
+  };
 }
