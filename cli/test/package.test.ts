@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -18,10 +18,11 @@ const filesIn = folder => readdirSync(folder, { recursive: true }).sort();
 before(() => {
   execFileSync('npm', ['pack', '--silent', '--pack-destination', home]);
   execFileSync('tar', ['-xzf', `${name}-${version}.tgz`], { cwd: home });
-  // Linked and not installed, which would compile SQLite again.
-  mkdirSync(join(home, 'node_modules'));
+  // An install would compile the bundled SQLite, so the compiled one takes its place.
   for (const dependency of Object.keys(dependencies)) {
-    symlinkSync(resolve('node_modules', dependency), join(home, 'node_modules', dependency));
+    const folder = join(unpacked, 'node_modules', dependency);
+    rmSync(folder, { recursive: true });
+    symlinkSync(resolve('node_modules', dependency), folder);
   }
 });
 after(() => rmSync(home, { recursive: true }));
