@@ -10,7 +10,8 @@ export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', h
 
 /** The built preview on a free loopback port, with a server that forgets everything. */
 export function servePreview(): Promise<LocalServer> {
-  const staticDir = fileURLToPath(new URL('../../dist/preview', import.meta.url));
+  const staticDir =
+    process.env.PREVIEW_DIR ?? fileURLToPath(new URL('../../dist/preview', import.meta.url));
   return startLocalServer({ port: 0, databaseFile: ':memory:', staticDir, withSwitch: true });
 }
 

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+
+import { eventually } from './support/eventually';
+import { scenario } from './support/harness';
+import { centreOf, fingerOn } from './support/touch';
+
+const SIZE = 200;
+
+async function openSample(install) {
+  const app = await install({ query: `?sample=${SIZE}` });
+  await app.seeChips(`All (${SIZE})`);
+  return app;
+}
+
+/** Scrolls the list, and gives its offset and whether that is the end. */
+function scrollBy(app, distance) {
+  return app
+    .button(/^Use 1 /)
+    .first()
+    .evaluate((row, distance) => {
+      let list = row;
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      if (distance) list.scrollTop += distance;
+      const offset = list.scrollTop;
+      return { offset, atEnd: offset + list.clientHeight >= list.scrollHeight - 1 };
+    }, distance);
+}
+
+/** The rows on screen, once they fill it with no gap and no overlap. */
+function rowsInView(app) {
+  const [TOP, BOTTOM, WIDEST_STEP] = [150, 750, 190];
+  return eventually(async () => {
+    const rows = (await app.drawnRows()).filter(({ top }) => top > TOP && top < BOTTOM);
+    const edges = [TOP, ...rows.map(({ top }) => top), BOTTOM];
+    const steps = edges.slice(1).map((edge, index) => edge - edges[index]);
+    assert.ok(
+      Math.max(...steps) < WIDEST_STEP && Math.min(...steps.slice(1, -1)) > 40,
+      `Steps ${steps}`,
+    );
+    assert.equal(new Set(rows.map(({ name }) => name)).size, rows.length);
+    return rows;
+  });
+}
+
+scenario('Scrolling to the end shows each row once', async ({ install }) => {
+  const app = await openSample(install);
+  const seen = [];
+  for (let atEnd = false; ; { atEnd } = await scrollBy(app, 400)) {
+    const names = (await rowsInView(app)).map(({ name }) => name);
+    // Each screenful must go on from the one before.
+    seen.push(...names.slice(names.indexOf(seen.at(-1)) + 1));
+    if (atEnd && (await scrollBy(app, 0)).atEnd) break;
+  }
+  assert.deepEqual([seen.length, new Set(seen).size], [SIZE, SIZE]);
+});
+
+scenario('The list keeps its place while an item is opened and used', async ({ install }) => {
+  const app = await openSample(install);
+  for (let step = 0; step < 12; step++) await rowsInView(app).then(() => scrollBy(app, 500));
+  const { name } = (await rowsInView(app))[3];
+  await centreOf(app.row(name));
+  const topOfRow = async () => (await rowsInView(app)).find(row => row.name === name)?.top;
+  const before = await topOfRow();
+  await app.openItem(name);
+  await app.use(0.5);
+  await app.hear(`${name}: used 0.5`);
+  await app.tap('Back');
+  await app.seeRow(name, /^\d+\.5 /);
+  await eventually(async () => {
+    const after = await topOfRow();
+    assert.ok(Math.abs(after - before) < 2, `${name} moved from ${before} to ${after}`);
+  });
+});
+
+scenario('A swipe that starts on a row scrolls, and opens nothing', async ({ install }) => {
+  const app = await openSample(install);
+  const { x, y } = await centreOf(app.row((await rowsInView(app))[4].name));
+  // A busy machine must not turn the start of the swipe into a long press.
+  await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 60_000);
+  const finger = await fingerOn(app.page);
+  await finger.down({ x, y });
+  for (let moved = 30; moved <= 300; moved += 30) await finger.move({ x, y: y - moved });
+  await app.page.clock.runFor('00:02');
+  await finger.up();
+  await app.page.clock.resume();
+  await eventually(async () => assert.ok((await scrollBy(app, 0)).offset > 200));
+  assert.equal(await app.sheet.count(), 0);
+  await app.seeNo('Batches');
+});

@@ -1,0 +1,125 @@
+import { readFileSync } from 'node:fs';
+
+/** Looks up the app's own text for a key, so that one tour serves every language. */
+export function wordsIn(language) {
+  const file = new URL(`../../app/src/locales/${language}.json`, import.meta.url);
+  const texts = JSON.parse(readFileSync(file, 'utf8'));
+  return (key, values = {}) =>
+    key
+      .split('.')
+      .reduce((group, part) => group[part], texts)
+      .replace(/{{(\w+)}}/g, (_, name) => values[name]);
+}
+
+/** Any text with this key, whatever fills its placeholders. */
+function anyText(t, key) {
+  const blanks = new Proxy({}, { get: () => '\0' });
+  return new RegExp(
+    `^${t(key, blanks)
+      .replace(/[.*+?()[\]]/g, '\\$&')
+      .replaceAll('\0', '.+')}$`,
+    's',
+  );
+}
+
+async function emptyScreens({ app, t, stop }) {
+  await app.openTab(t('tabs.alerts'));
+  await stop('empty Alerts', t('alerts.emptyTitle'));
+  await app.openTab(t('tabs.inventory'));
+  await stop('empty Inventory', t('inventory.empty.title'));
+  await app.tap(t('actions.scan'));
+  await stop('Scanner', t('scanner.denied'));
+  await app.tap(t('actions.cancel'));
+}
+
+async function addForm({ app, t, stop, itemName }) {
+  await app.tap(t('actions.addItem'));
+  await app.fill({ [t('editor.expiry')]: '31/02/2028' });
+  await app.tap(t('actions.save'));
+  await stop('Add item with problems', t('problems.required'));
+  await app.fill({
+    [t('editor.name')]: itemName,
+    [t('editor.expiry')]: '2027-05-09',
+    [t('editor.threshold')]: 20,
+    [t('editor.barcode')]: '4006381333931',
+  });
+  await app.tap(t('dates.kinds.use_by'));
+  await app.tap(t('editor.calendar'));
+  await stop('Add item', anyText(t, 'editor.pastDate'));
+  await app.row(t('editor.location')).click();
+  await stop('location sheet', t('places.Freezer'));
+  await app.answer(t('places.Emergency kit'));
+  await app.tap(t('actions.save'));
+}
+
+async function itemScreens({ app, t, stop, itemName }) {
+  await app.openItem(itemName);
+  await app.tap(t('actions.addBatch'));
+  await app.fill({ [t('editor.quantity')]: 12, [t('editor.expiry')]: '2028-03-31' });
+  await stop('Add batch', anyText(t, 'use.inStock'));
+  await app.tap(t('actions.save'));
+  await app.button(anyText(t, 'item.removeNamed')).nth(1).waitFor();
+  await stop('Item', t('item.history'));
+  await app.tap(t('item.discardExpired'));
+  await stop('Discard sheet', t('item.discardText'));
+  await app.answer(t('actions.cancel'));
+  await app.row(t('item.next')).click();
+  await stop('Correct batch', t('editor.correctBatch'));
+  await app.tap(t('actions.cancel'));
+  await app.tap(t('actions.edit'));
+  await stop('Edit item', t('editor.editItem'));
+  await app.tap(t('actions.cancel'));
+  await app.tap(t('actions.use'));
+  await stop('Use sheet', t('use.from'));
+  await app.answer(t('actions.use'));
+  await stop('use-by question', t('use.anyway'));
+  await app.answer(t('actions.cancel'));
+  await app.tap(t('actions.back'));
+}
+
+async function listScreens({ app, t, stop, itemName }) {
+  await stop('Inventory', itemName);
+  await app.openTab(t('tabs.alerts'));
+  await stop('Alerts', itemName);
+  await app.openTab(t('tabs.browse'));
+  await stop('Browse', t('places.Garage'));
+  await app.tap(t('browse.editNamed', { name: t('places.Food') }));
+  await stop('Edit category', t('browse.edit.category'));
+  await app.tap(t('browse.delete.category'));
+  await stop('move sheet', t('browse.inUseText'));
+  await app.answer(t('actions.cancel'));
+  await app.tap(t('actions.cancel'));
+  await app.row(t('places.Emergency kit')).click();
+  await stop('one location', itemName);
+  await app.tap(t('use.oneOf', { name: itemName }));
+  await app.answer(t('use.discardThenUse'));
+  await stop('confirmation', anyText(t, 'use.used'));
+}
+
+async function settingsScreens({ app, t, stop }) {
+  await app.openTab(t('tabs.settings'));
+  await app.row(t('settings.reminderTime')).click();
+  await stop('Settings', t('account.signedOut'));
+  await app.row(t('settings.language')).click();
+  await stop('language sheet', t('settings.deviceLanguage'));
+  await app.answer(t('actions.cancel'));
+  await app.tap(t('account.signIn'));
+  await stop('Welcome', t('welcome.tagline'));
+  await app.tap(t('welcome.continueWith.google'));
+  await stop('Settings with an account', t('account.signOut'));
+}
+
+/** From an empty inventory, calls `inspect` with the name of each screen and sheet as it shows. */
+export async function tourEveryScreen(
+  app,
+  { language, itemName = 'Wholegrain basmati rice' },
+  inspect,
+) {
+  async function stop(name, landmark) {
+    await app.see(landmark);
+    await inspect(name);
+  }
+  const tour = { app, t: wordsIn(language), stop, itemName };
+  for (const leg of [emptyScreens, addForm, itemScreens, listScreens, settingsScreens])
+    await leg(tour);
+}
