@@ -12,10 +12,28 @@ export function findLayoutFaults() {
   const nameOf = element => element.ariaLabel ?? element.textContent;
   const faults = [];
 
+  // Measured by word, as a space at the end of a line may hang outside its box unseen.
+  function extentOfText(element) {
+    const words = [];
+    const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      for (const { 0: word, index } of walker.currentNode.data.matchAll(/\S+/g)) {
+        const range = document.createRange();
+        range.setStart(walker.currentNode, index);
+        range.setEnd(walker.currentNode, index + word.length);
+        words.push(range.getBoundingClientRect());
+      }
+    }
+    const edges = side => words.map(word => word[side]);
+    return {
+      left: Math.min(...edges('left')),
+      right: Math.max(...edges('right')),
+      bottom: Math.max(...edges('bottom')),
+    };
+  }
+
   function cutOf(element) {
-    const range = document.createRange();
-    range.selectNodeContents(element);
-    const text = range.getBoundingClientRect();
+    const text = extentOfText(element);
     const box = element.getBoundingClientRect();
     if (text.left < -ROUNDING || text.right > innerWidth + ROUNDING) return 'is off the screen';
     if (text.right > box.right + ROUNDING) return 'overflows its box';

@@ -17,6 +17,7 @@ function anyText(t, key) {
   return new RegExp(
     `^${t(key, blanks)
       .replace(/[.*+?()[\]]/g, '\\$&')
+      .replace(/\s/g, '\\s')
       .replaceAll('\0', '.+')}$`,
     's',
   );
