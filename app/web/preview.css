@@ -38,3 +38,10 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+/* The browser's stand-in for a switch's hitSlop. */
+#app input[role='switch'] {
+  inset: -12px -2px;
+  width: 44px;
+  height: 44px;
+}

@@ -17,7 +17,11 @@ interface Props {
 export function Banner({ text, tone = 'soon', icon = 'alert-outline', children }: Props) {
   const backgroundColor = usePalette()[`${tone}Fill`];
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+    <View
+      role={tone === 'expired' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor }]}
+    >
       <Icon name={icon} tone={tone} size={20} />
       <View style={styles.content}>
         <Text variant="callout" tone={tone}>

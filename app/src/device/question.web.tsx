@@ -9,7 +9,17 @@ type Pending = Question<unknown> & { resolve(value: unknown): void };
 
 const questions = createSignal<Pending[]>([]);
 
+/** A long press asks while its finger is still down, and lifting that must not click anything. */
+function ignorePressUnderWay(): void {
+  const over = new AbortController();
+  const options = { capture: true, signal: over.signal };
+  addEventListener('pointerdown', () => over.abort(), options);
+  // A click from the keyboard or a screen reader has no `detail`.
+  addEventListener('click', event => event.detail > 0 && event.stopPropagation(), options);
+}
+
 export function ask<const Value>(question: Question<Value>): Promise<Value | null> {
+  ignorePressUnderWay();
   return new Promise(resolve => questions.set([...questions.get(), { ...question, resolve }]));
 }
 
