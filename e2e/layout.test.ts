@@ -1,5 +1,8 @@
+import assert from 'node:assert/strict';
+
 import { LANGUAGES } from '@expiry/core';
 
+import { offlineScenario } from './support/harness';
 import { inspectEveryScreen } from './support/inspection';
 import { findLayoutFaults } from './support/layout';
 
@@ -17,3 +20,9 @@ for (const language of LANGUAGES) {
     findFaults,
   );
 }
+
+offlineScenario('The layout check notices text that is cut off', async app => {
+  const title = app.heading('Nothing tracked yet');
+  await title.evaluate(({ style }) => Object.assign(style, { width: '40px', whiteSpace: 'pre' }));
+  assert.deepEqual(await findFaults(app.page), ['"Nothing tracked yet" overflows its box']);
+});

@@ -3,7 +3,9 @@ import assert from 'node:assert/strict';
 import { eventually } from './eventually';
 import { readLines } from './in-page';
 
-const fits = (line, wanted) => (wanted instanceof RegExp ? wanted.test(line) : line === wanted);
+// French puts a no-break space before some marks.
+const fits = (line, wanted) =>
+  wanted instanceof RegExp ? wanted.test(line) : line === wanted.replace(/\s/g, ' ');
 
 /** What a user can do and see on any screen, by role and accessible name. */
 export class Screen {
