@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
@@ -6,14 +7,18 @@ import { MARGIN, RADIUS, themedStyles } from '../theme';
 import { TextButton } from './Button';
 import { Text } from './Text';
 
-/** Takes its own space above the tab bar, so that it covers no row or button. */
-export function NoticeBar() {
+// Wide enough for the add button and the rows' Use buttons.
+const BUTTON_COLUMN = 80;
+
+/** Floats over the bottom of the screen in view. Over a list, quick taps must never land on it. */
+export function NoticeBar({ overList }: { overList: boolean }) {
   const styles = useStyles();
   const notice = useSyncExternalStore(notices.subscribe, notices.get);
+  const focused = useIsFocused();
   const action = notice?.action;
   return (
-    <View role="status" aria-live="polite" style={styles.strip}>
-      {notice && (
+    <View role="status" aria-live="polite" style={[styles.strip, overList && styles.besideButtons]}>
+      {notice && focused && (
         <View style={styles.notice}>
           <View style={styles.texts}>
             <Text variant="action" tone="onNotice">
@@ -42,12 +47,12 @@ export function NoticeBar() {
 }
 
 const useStyles = themedStyles(palette => ({
-  strip: { backgroundColor: palette.page },
+  strip: { position: 'absolute', left: MARGIN, right: MARGIN, bottom: MARGIN },
+  besideButtons: { right: BUTTON_COLUMN },
   notice: {
-    margin: 8,
     minHeight: 56,
-    paddingLeft: MARGIN,
-    paddingRight: 8,
+    paddingLeft: 12,
+    paddingRight: 4,
     borderRadius: RADIUS,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -56,5 +61,5 @@ const useStyles = themedStyles(palette => ({
     justifyContent: 'flex-end',
     backgroundColor: palette.notice,
   },
-  texts: { flexGrow: 1, flexBasis: 160, paddingVertical: 10, gap: 2 },
+  texts: { flexGrow: 1, flexBasis: 130, paddingVertical: 8, gap: 2 },
 }));

@@ -67,5 +67,6 @@ const useStyles = themedStyles(palette => ({
   bar: { minHeight: TARGET + 8, paddingRight: 8, flexDirection: 'row', alignItems: 'center' },
   rootBar: { paddingLeft: MARGIN, paddingTop: 10, paddingBottom: 4 },
   title: { flex: 1 },
-  content: { paddingTop: 8 },
+  // The last row can scroll clear of a confirmation.
+  content: { paddingTop: 8, paddingBottom: 56 },
 }));

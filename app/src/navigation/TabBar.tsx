@@ -2,7 +2,6 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
-import { NoticeBar } from '../components/NoticeBar';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
 import { useWording } from '../locales/wording';
@@ -20,30 +19,27 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useWording();
   return (
-    <View>
-      <NoticeBar />
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {state.routes.map(({ key, name }, index) => {
-          const tab = name as TabName;
-          const active = index === state.index;
-          const tone = active ? 'accent' : 'secondary';
-          function onPress() {
-            // On the active tab, this event pops its stack and scrolls its list to the top.
-            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            if (!active) navigation.navigate(name);
-          }
-          return (
-            <Tap key={key} role="tab" aria-selected={active} onPress={onPress} style={styles.tab}>
-              <View style={MATERIAL && [styles.indicator, active && styles.indicatorOn]}>
-                <Icon name={ICONS[tab][active ? 0 : 1]} tone={tone} size={24} />
-              </View>
-              <Text variant="tab" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
-                {t(`tabs.${tab}`)}
-              </Text>
-            </Tap>
-          );
-        })}
-      </View>
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const tab = name as TabName;
+        const active = index === state.index;
+        const tone = active ? 'accent' : 'secondary';
+        function onPress() {
+          // On the active tab, this event pops its stack and scrolls its list to the top.
+          navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+          if (!active) navigation.navigate(name);
+        }
+        return (
+          <Tap key={key} role="tab" aria-selected={active} onPress={onPress} style={styles.tab}>
+            <View style={MATERIAL && [styles.indicator, active && styles.indicatorOn]}>
+              <Icon name={ICONS[tab][active ? 0 : 1]} tone={tone} size={24} />
+            </View>
+            <Text variant="tab" tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
+              {t(`tabs.${tab}`)}
+            </Text>
+          </Tap>
+        );
+      })}
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, useEffect } from 'react';
+import { type ComponentProps, type ComponentType, useEffect } from 'react';
 
+import { NoticeBar } from '../components/NoticeBar';
 import { reminderScheduler } from '../device/reminders';
 import { AlertsScreen } from '../features/alerts/AlertsScreen';
 import { BrowseScreen } from '../features/browse/BrowseScreen';
@@ -17,10 +18,19 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const Push = createNativeStackNavigator<PushRoutes>();
 const NO_HEADER = { headerShown: false };
 
-function stackOver(Home: ComponentType<PushProps<'Home'>>) {
+function stackOver(Home: ComponentType<PushProps<'Home'>>, homeShows: 'list' | 'groups') {
+  const layout: ComponentProps<typeof Push.Navigator>['screenLayout'] = screen => {
+    const { name } = screen.route;
+    return (
+      <>
+        {guardScreen(screen)}
+        <NoticeBar overList={name === 'Place' || (name === 'Home' && homeShows === 'list')} />
+      </>
+    );
+  };
   return function TabStack() {
     return (
-      <Push.Navigator initialRouteName="Home" screenOptions={NO_HEADER} screenLayout={guardScreen}>
+      <Push.Navigator initialRouteName="Home" screenOptions={NO_HEADER} screenLayout={layout}>
         <Push.Screen name="Home" component={Home} />
         <Push.Screen name="Item" component={ItemScreen} getId={({ params }) => params.itemId} />
         <Push.Screen name="Place" component={PlaceScreen} />
@@ -29,10 +39,10 @@ function stackOver(Home: ComponentType<PushProps<'Home'>>) {
   };
 }
 
-const InventoryStack = stackOver(InventoryScreen);
-const BrowseStack = stackOver(BrowseScreen);
-const AlertsStack = stackOver(AlertsScreen);
-const SettingsStack = stackOver(SettingsScreen);
+const InventoryStack = stackOver(InventoryScreen, 'list');
+const BrowseStack = stackOver(BrowseScreen, 'groups');
+const AlertsStack = stackOver(AlertsScreen, 'list');
+const SettingsStack = stackOver(SettingsScreen, 'groups');
 
 export function Tabs({ navigation }: RootProps<'Tabs'>) {
   useEffect(

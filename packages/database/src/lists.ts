@@ -11,7 +11,7 @@ import {
   type Thousandths,
 } from '@expiry/core';
 
-import type { Sql } from './connection';
+import { IN_LIST, type Sql } from './connection';
 import { type CountsById, selectCounts, sumCounts } from './counts';
 import type { Database } from './database';
 import { PLACE_COLUMN, selectPlaces } from './places';
@@ -163,5 +163,22 @@ export function readAlerts(database: Database, view: ListView, range: Range): Pr
       where: allOf(passing(filter, view.window)),
     }));
     return selectList(sql, overview, sources, range);
+  });
+}
+
+/** The same rows in the same places, with their figures and the counts as they are now. */
+export function rereadInPlace(database: Database, list: List): Promise<List> {
+  return database.read(async sql => {
+    const [overview, [page]] = await Promise.all([
+      selectOverview(sql, list.overview.view, database.revision),
+      sql<{ shown: string }>(
+        `select json_group_array(json(shown)) as shown from listings where id ${IN_LIST}`,
+        [JSON.stringify(list.rows.map(({ id }) => id))],
+      ),
+    ]);
+    const current = new Map(
+      (JSON.parse(page?.shown ?? '[]') as Listing[]).map(row => [row.id, row]),
+    );
+    return { ...list, overview, rows: list.rows.map(row => current.get(row.id) ?? row) };
   });
 }

@@ -1,44 +1,21 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, useLayoutEffect, useMemo, useRef } from 'react';
 
-import { ONE, OTHER_PLACE_KIND, placeWithId } from '@expiry/core';
+import { OTHER_PLACE_KIND, placeWithId } from '@expiry/core';
 import type { List, Section } from '@expiry/database';
 
 import { glyphOf } from '../../components/place-glyphs';
-import { ask } from '../../device/question';
 import { useTextScale } from '../../device/text-size';
 import { useWording } from '../../locales/wording';
-import type { PushNavigation } from '../../navigation/routes';
-import { useStockActions } from '../item/use-stock-actions';
-import { type RowActions, TYPICAL_ROW_HEIGHT } from './ItemRow';
+import { TYPICAL_ROW_HEIGHT } from './ItemRow';
 import { ListCell } from './ListCell';
-import type { PagedList } from './use-paged-list';
+import type { KeyedList, PagedList } from './use-paged-list';
+import { useRowActions } from './use-row-actions';
 
 interface Props extends PagedList {
   header?: ReactElement;
   empty: ReactElement;
-}
-
-function useRowActions(): RowActions {
-  const navigation = useNavigation<PushNavigation>();
-  const { t } = useWording();
-  const { take } = useStockActions();
-  return useMemo(
-    () => ({
-      open: ({ id }) => navigation.navigate('Item', { itemId: id }),
-      takeOne: item => void take(item, ONE),
-      async offerToTakeOne(item) {
-        const wanted = await ask({
-          title: item.name,
-          answers: [{ value: true, label: t('use.one') }],
-          dismissLabel: t('actions.cancel'),
-        });
-        if (wanted) await take(item, ONE);
-      },
-    }),
-    [navigation, t, take],
-  );
 }
 
 function locate({ sections }: List, position: number) {
@@ -58,22 +35,29 @@ function reachOf(list: List): number {
   return Math.min(rows, 2 ** Math.ceil(Math.log2(2 * list.range.end)));
 }
 
-export function ItemList({ list, onRowsInView, header, empty }: Props) {
+export function ItemList({ list, empty, ...props }: Props) {
   if (!list) return null;
   const reach = reachOf(list);
-  if (reach > 0) return <Rows {...{ list, reach, onRowsInView, header }} />;
-  return header ? <Rows {...{ list, reach, onRowsInView, header, empty }} /> : empty;
+  if (reach > 0) return <Rows {...props} list={list} reach={reach} />;
+  return props.header ? <Rows {...props} list={list} reach={reach} empty={empty} /> : empty;
 }
 
-interface RowsProps extends Pick<Props, 'onRowsInView' | 'header'> {
-  list: NonNullable<Props['list']>;
+interface RowsProps extends Omit<Props, 'empty'> {
+  list: KeyedList;
   reach: number;
   empty?: ReactElement;
 }
 
-const Rows = memo(function Rows({ list, reach, onRowsInView, header, empty }: RowsProps) {
+const Rows = memo(function Rows({
+  list,
+  reach,
+  onRowsInView,
+  holdStill,
+  header,
+  empty,
+}: RowsProps) {
   const { t, count } = useWording();
-  const actions = useRowActions();
+  const actions = useRowActions(list, holdStill);
   const stacked = useTextScale() > LARGEST_TEXT_BESIDE_BUTTON;
   const scroller = useRef<FlashListRef<number>>(null);
   useScrollToTop(scroller);

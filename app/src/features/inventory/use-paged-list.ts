@@ -1,11 +1,14 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
-import type { Database, List, Range } from '@expiry/database';
+import { type Database, type List, type Range, rereadInPlace } from '@expiry/database';
 
 import { useQuery } from '../../store/use-query';
 
 export type ListReader = (database: Database, range: Range) => Promise<List>;
 
+export type KeyedList = List & { listKey: string };
+
+const HOLD_MS = 900;
 const PAGE = 25;
 const FIRST_RANGE: Range = { start: 0, end: 2 * PAGE };
 
@@ -17,10 +20,22 @@ export function usePagedList(read: ListReader, listKey: string) {
   const [position, setPosition] = useState({ listKey, range: FIRST_RANGE });
   const range = position.listKey === listKey ? position.range : FIRST_RANGE;
 
+  // A use can move its row or take it off the list, and the next quick tap would hit another item.
+  const [held, setHeld] = useState<{ list: KeyedList } | null>(null);
+  const holdStill = useCallback((list: KeyedList) => setHeld({ list }), []);
+  useEffect(() => {
+    const timer = held && setTimeout(() => setHeld(null), HOLD_MS);
+    return () => clearTimeout(timer ?? undefined);
+  }, [held]);
+  const still = held?.list.listKey === listKey && held.list.range === range ? held.list : null;
+
   const list = useQuery(
     useCallback(
-      async database => ({ ...(await read(database, range)), listKey }),
-      [read, range, listKey],
+      async (database): Promise<KeyedList> => ({
+        ...(await (still ? rereadInPlace(database, still) : read(database, range))),
+        listKey,
+      }),
+      [read, range, listKey, still],
     ),
   );
 
@@ -36,7 +51,7 @@ export function usePagedList(read: ListReader, listKey: string) {
   // Coming back to an earlier list must not return to where it was left.
   if (position.listKey !== listKey) setPosition({ listKey, range: FIRST_RANGE });
 
-  return { list, onRowsInView };
+  return { list, onRowsInView, holdStill };
 }
 
 export type PagedList = ReturnType<typeof usePagedList>;
