@@ -41,7 +41,7 @@ offlineScenario('Grouping, Browse and Alerts all show the same stock', async app
   await app.addItem('Plasters', 1, '12/5/2027', { Category: 'Medicine' });
   await app.see('Food', 'Medicine');
   await app.seeRows('Water', 'Bread', 'Salt', 'Plasters');
-  await app.tap('By category');
+  await app.tap('By location');
   await app.heading('Emergency kit').waitFor();
   await app.seeRows('Bread', 'Salt', 'Water', 'Plasters');
 

@@ -8,7 +8,7 @@ import { databaseFile, setStorageFault } from './support/storage-faults';
 
 offlineScenario('Data and settings survive a reload, and several quick ones', async app => {
   await app.addItem('Rice', 3, '1/6/2027');
-  await app.tap('By category');
+  await app.tap('By location');
   await app.useOne('Rice');
   await app.hear('Rice: used 1 pcs');
   for (const reloads of [['load'], ['commit', 'load', 'commit', 'domcontentloaded', 'load']]) {

@@ -3,10 +3,10 @@ import { type Stock, totalOf } from './ledger';
 import type { Thousandths } from './quantity';
 import { isExpired, isPastUseBy } from './status';
 
-export const USAGE_DAYS = 30;
+const USAGE_DAYS = 30;
 export const MIN_USES_FOR_PACE = 2;
 export const FORECAST_MONTHS = 6;
-export const LONGEST_RUN_OUT_YEARS = 100;
+const LONGEST_RUN_OUT_YEARS = 100;
 
 /** An item's `used` events that were not undone. */
 export interface Usage {

@@ -7,7 +7,7 @@ export type PlaceKind = (typeof PLACE_KINDS)[number];
 export const OTHER_PLACE_KIND = { category: 'location', location: 'category' } as const;
 
 /** Older than any edit, so that a new device's defaults never overwrite a rename. */
-export const DEFAULT_STAMP = '1970-01-01T00:00:00.000Z';
+const DEFAULT_STAMP = '1970-01-01T00:00:00.000Z';
 
 const standard = <Name extends string>(serial: string, name: Name) => ({
   id: `00000000-0000-4000-8000-000000000${serial}`,

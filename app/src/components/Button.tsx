@@ -60,14 +60,12 @@ interface TextButtonProps {
   name?: string;
   tone?: Tone;
   variant?: 'body' | 'strong' | 'action';
-  icon?: IconName;
 }
 
 export function TextButton(props: TextButtonProps) {
-  const { label, name, onPress, tone = 'accent', variant = 'action', icon } = props;
+  const { label, name, onPress, tone = 'accent', variant = 'action' } = props;
   return (
     <Tap aria-label={name} onPress={onPress} style={[styles.target, styles.padded]}>
-      {icon && <Icon name={icon} size={18} tone={tone} />}
       <Text variant={variant} tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -88,5 +86,5 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1, textAlign: 'center' },
   target: { minWidth: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
-  padded: { flexDirection: 'row', gap: 2, paddingHorizontal: 8, maxWidth: '100%' },
+  padded: { paddingHorizontal: 8, maxWidth: '100%' },
 });

@@ -17,6 +17,8 @@ export const LIGHT = {
   okFill: '#ECECF0',
   /** The search field and other controls that sit directly on the page. */
   well: '#E4E4EA',
+  /** The chosen option inside a well. */
+  raised: '#FFFFFF',
   pressed: '#DCDCE2',
   notice: '#26262A',
   onNotice: '#FFFFFF',
@@ -47,6 +49,7 @@ export const DARK: Palette = {
   ok: '#B4B4BA',
   okFill: '#323235',
   well: '#1C1C1E',
+  raised: '#172A47',
   pressed: '#3A3A3C',
   notice: '#38383C',
   onNotice: '#FFFFFF',

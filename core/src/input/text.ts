@@ -41,7 +41,7 @@ export function tidyText(text: string): string {
  * Tidy text with digits and punctuation in ASCII, whichever keyboard typed them.
  * NFKC would go too far here: it turns `2²` into 22 and `1½` into 11⁄2.
  */
-export function withPlainCharacters(text: string): string {
+function withPlainCharacters(text: string): string {
   return tidyText(text)
     .replace(APOSTROPHES, "'")
     .replace(DASHES, '-')

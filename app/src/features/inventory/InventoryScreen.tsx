@@ -5,17 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { type Filter, OTHER_PLACE_KIND, placeWithId } from '@expiry/core';
 import { type List, readInventory, type Scope } from '@expiry/database';
 
-import { IconButton, TextButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { useRoomForText } from '../../device/text-size';
 import { useWording } from '../../locales/wording';
 import type { PushNavigation, PushProps } from '../../navigation/routes';
-import { useAppSelector, useSetPreferences } from '../../store/state';
+import { useAppSelector } from '../../store/state';
 import { usePlaces, useSoonWindow } from '../../store/use-query';
 import { MARGIN } from '../../theme';
 import { AddButton } from './AddButton';
 import { NoMatches, NothingTracked } from './EmptyInventory';
 import { FilterChips } from './FilterChips';
+import { GroupToggle } from './GroupToggle';
 import { ItemList } from './ItemList';
 import { SearchField } from './SearchField';
 import { SyncLine } from './SyncLine';
@@ -47,7 +48,6 @@ function Inventory({ scope, placeName, onBack }: Props) {
   const navigation = useNavigation<PushNavigation>();
   const { t, naming } = useWording();
   const window = useSoonWindow();
-  const setPreferences = useSetPreferences();
   const chosenGrouping = useAppSelector(state => state.preferences.groupBy);
   const groupBy = scope ? OTHER_PLACE_KIND[scope.kind] : chosenGrouping;
   const pinned = useRoomForText() >= ROOM_TO_PIN_CONTROLS;
@@ -84,13 +84,7 @@ function Inventory({ scope, placeName, onBack }: Props) {
     <View style={styles.controls}>
       <View style={styles.searchLine}>
         <SearchField value={typed} onChange={setTyped} />
-        {!scope && (
-          <TextButton
-            icon="swap-vertical"
-            label={t(`inventory.groupBy.${groupBy}`)}
-            onPress={() => setPreferences({ groupBy: OTHER_PLACE_KIND[groupBy] })}
-          />
-        )}
+        {!scope && <GroupToggle />}
       </View>
       <FilterChips {...counts} filter={filter} onChange={setFilter} />
     </View>
@@ -128,6 +122,6 @@ function Inventory({ scope, placeName, onBack }: Props) {
 
 const styles = StyleSheet.create({
   controls: { gap: 8, paddingTop: 2, paddingBottom: 8 },
-  searchLine: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: MARGIN, columnGap: 2 },
+  searchLine: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: MARGIN, gap: 6 },
   list: { flex: 1 },
 });

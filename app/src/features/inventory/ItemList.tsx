@@ -115,6 +115,7 @@ const Rows = memo(function Rows({
       contentContainerStyle={CLEAR_OF_ADD_BUTTON}
       maintainVisibleContentPosition={KEEP_OFFSET}
       drawDistance={2 * TYPICAL_ROW_HEIGHT}
+      overrideProps={FIRST_SCREENFUL}
       maxItemsInRecyclePool={2}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
@@ -125,4 +126,6 @@ const Rows = memo(function Rows({
 
 const LARGEST_TEXT_BESIDE_BUTTON = 1.35;
 const CLEAR_OF_ADD_BUTTON = { paddingBottom: 88 };
+// By default FlashList fills the screen two rows at a time, with a layout pass for each.
+const FIRST_SCREENFUL = { initialDrawBatchSize: 8 };
 const KEEP_OFFSET = { disabled: true };

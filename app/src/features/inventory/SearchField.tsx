@@ -42,7 +42,7 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
 const useStyles = themedStyles(palette => ({
   field: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexBasis: 110,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

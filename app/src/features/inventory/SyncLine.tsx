@@ -2,13 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { describeProgress } from '../../locales/progress';
 import { useWording } from '../../locales/wording';
 import { useAppSelector } from '../../store/state';
 import { MARGIN } from '../../theme';
 
 /** Says when sync is failing or has a long way to go. It sits below the rows, and moves none. */
 export function SyncLine() {
-  const { t, count } = useWording();
+  const wording = useWording();
   const failed = useAppSelector(({ sync }) => sync.failed && sync.provider !== null);
   const progress = useAppSelector(({ sync }) => sync.progress);
   if (!failed && !progress) return null;
@@ -16,9 +17,7 @@ export function SyncLine() {
     <View style={styles.line}>
       <Icon name={progress ? 'cloud-sync-outline' : 'cloud-off-outline'} size={16} />
       <Text variant="note" tone="secondary" style={styles.text}>
-        {progress
-          ? t(`account.progress.${progress.phase}`, { done: count(progress.done) })
-          : t('account.offline')}
+        {progress ? describeProgress(progress, wording) : wording.t('account.offline')}
       </Text>
     </View>
   );

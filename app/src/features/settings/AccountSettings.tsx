@@ -1,13 +1,15 @@
 import { Banner } from '../../components/Banner';
 import { Group } from '../../components/Group';
 import { Row } from '../../components/Row';
+import { describeProgress } from '../../locales/progress';
 import { useWording } from '../../locales/wording';
 import { useServices } from '../../store/services';
 import { useAppSelector } from '../../store/state';
 import { useAccountExits } from './use-account-exits';
 
 export function AccountSettings({ onSignIn }: { onSignIn(): void }) {
-  const { t, count, moment } = useWording();
+  const wording = useWording();
+  const { t, count, moment } = wording;
   const { sync } = useServices();
   const status = useAppSelector(state => state.sync);
   const { leaving, signOut, deleteAccount } = useAccountExits();
@@ -23,9 +25,7 @@ export function AccountSettings({ onSignIn }: { onSignIn(): void }) {
     );
   }
 
-  const activity = progress
-    ? t(`account.progress.${progress.phase}`, { done: count(progress.done) })
-    : t('account.syncing');
+  const activity = progress ? describeProgress(progress, wording) : t('account.syncing');
   return (
     <>
       {status.failed && <Banner tone="ok" icon="cloud-off-outline" text={t('account.offline')} />}

@@ -17,7 +17,7 @@ export async function countUnmerged(database: Database): Promise<number> {
   return inbox?.records ?? 0;
 }
 
-/** Removes from the inbox everything about its first few subjects, whichever page it came in. */
+/** Takes from the inbox everything about its first few subjects, whichever page it came in. */
 async function takeFromInbox(sql: Sql) {
   const subjects = await sql<{ id: string; records: number }>(
     `select id, records from inboxSubjects order by id limit ${SUBJECTS_PER_STEP}`,
@@ -29,17 +29,22 @@ async function takeFromInbox(sql: Sql) {
     count += records;
     lastId = id;
   }
-  if (lastId === undefined) return [];
+  const firstId = subjects[0]?.id;
+  if (firstId === undefined || lastId === undefined) return { count, groups: [] };
   await sql('delete from inboxSubjects where id <= ?', [lastId]);
   // Naming each page lets the index seek to these subjects and skip the others.
-  return sql<{ tableName: Table; records: string }>(
+  const groups = await sql<{ tableName: Table; records: string }>(
     `with recursive pages (page) as (
         select min(page) from inbox
         union all select page + 1 from pages where page < (select max(page) from inbox)
       )
-      delete from inbox where page in pages and subjectId <= ? returning tableName, records`,
-    [lastId],
+      select tableName, records from inbox where page in pages and subjectId between ? and ?`,
+    [firstId, lastId],
   );
+  // Deleting at each step would rewrite a part of every page, and merging twice changes nothing.
+  if ((await sql('select 1 from inboxSubjects limit 1')).length === 0)
+    await sql('delete from inbox');
+  return { count, groups };
 }
 
 /** Gives the subjects of the records that were news, which an echo of our own push is not. */
@@ -65,14 +70,12 @@ export interface MergeStep {
 export function mergeSome(database: Database): Promise<MergeStep> {
   return database.writeRepeatable(
     async ({ sql }) => {
-      const groups = await takeFromInbox(sql);
+      const { count: merged, groups } = await takeFromInbox(sql);
       const changed = new Set<string>();
-      let merged = 0;
       for (const table of TABLES) {
         const records = groups
           .filter(({ tableName }) => tableName === table)
           .flatMap(group => JSON.parse(group.records) as Array<RecordOf<Table>>);
-        merged += records.length;
         for (const subjectId of await storeNews(sql, table, records)) changed.add(subjectId);
       }
       if (changed.size > 0) await replayItems(sql, changed);
