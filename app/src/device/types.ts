@@ -50,14 +50,7 @@ export type PickedPhoto =
   | { status: 'picked'; photoId: string }
   | { status: 'cancelled' | 'denied' | 'unavailable' | 'unreadable' };
 
-export interface PhotoFiles {
-  list(): Promise<string[]>;
-  remove(photoId: string): Promise<void>;
-  /** What `FormData.append` takes as the file, or null when the file is missing. */
-  uploadPart(photoId: string): Promise<unknown>;
-  /** Keeps a downloaded photo and its thumbnail, or nothing at all. */
-  store(photoId: string, jpeg: ArrayBuffer): Promise<void>;
-}
+export type { PhotoFiles } from '@expiry/sync';
 
 export interface PickerProps {
   /** `YYYY-MM-DD` for a day, `HH:mm` for a time. */
